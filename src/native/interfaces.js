@@ -28,7 +28,7 @@
  * @property {Notifications} notifications
  * @property {Biometrics} biometrics
  * @property {(billingApi: object) => Billing} createBilling
- * @property {React.ComponentType<{onScan: (text: string) => void, onError: () => void, style?: object}>} ScannerView
+ * @property {React.ComponentType<{onScan: (text: string) => void, onError: () => void, style?: object}>} ScannerView `onScan` repeats while a code is in view.
  * @property {React.ComponentType<DatePickerProps>} DatePickerView
  */
 
@@ -113,19 +113,21 @@
 
 /**
  * `onProgress` fires about every 100 ms with the captured duration, and stops
- * with no other signal during a pause or an interruption.
+ * with no other signal during a pause or an interruption. Ticks also stop while
+ * the user drags a scroll view, and then return by themselves.
  *
  * @typedef {object} Recorder
  * @property {'aac' | 'wav'} fileExtension
  * @property {(path: string, onProgress: (progress: {durationMs: number, levelDb: number}) => void) => Promise<void>} start
  * @property {() => Promise<void>} pause
- * @property {() => Promise<void>} resume Also continues after an interruption.
+ * @property {() => Promise<void>} resume Also continues after an interruption. Rejects, losing nothing, while a call holds the microphone.
  * @property {() => Promise<void>} stop Resolves when the file is complete.
+ * @property {(path: string) => Promise<void>} recover Completes a file that a kill or a failed `stop` left, by merging in `${path}.segment` if it exists.
  */
 
 /**
  * @typedef {object} Player
- * @property {(path: string, listeners: {onProgress: (positionMs: number) => void, onEnd: () => void}) => Promise<void>} start
+ * @property {(path: string, listeners: {onProgress: (positionMs: number) => void, onEnd: () => void}) => Promise<void>} start An interruption also calls `onEnd`. Starting playback interrupts a recording.
  * @property {() => Promise<void>} pause
  * @property {() => Promise<void>} resume
  * @property {() => Promise<void>} stop Resolves when nothing is playing.
@@ -171,7 +173,7 @@
 /**
  * @typedef {object} Biometrics
  * @property {() => Promise<'faceId' | 'touchId' | 'passcode' | 'none'>} getMethod
- * @property {(prompt: string) => Promise<boolean>} authenticate Falls back to the passcode.
+ * @property {(prompt: string) => Promise<boolean>} authenticate Falls back to the passcode; true on a phone that has none.
  */
 
 /**

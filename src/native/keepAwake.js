@@ -1,0 +1,12 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+export function createKeepAwake() {
+  return {
+    activate() {
+      activateKeepAwakeAsync();
+    },
+    deactivate() {
+      deactivateKeepAwake();
+    },
+  };
+}
