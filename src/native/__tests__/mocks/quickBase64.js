@@ -1,0 +1,4 @@
+import { Buffer } from 'node:buffer';
+
+export const fromByteArray = bytes => Buffer.from(bytes).toString('base64');
+export const toByteArray = text => new Uint8Array(Buffer.from(text, 'base64'));
