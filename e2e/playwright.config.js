@@ -1,0 +1,3 @@
+const { createConfig } = require('./support/createConfig');
+
+module.exports = createConfig({ testIgnore: '**/screenshots/**' });
