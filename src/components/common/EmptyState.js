@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import { TONES, applyAlpha, createStyleHook, useTheme } from '../../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/**
+ * A centered explanation of an empty, blocked or finished screen. `tintColor`
+ * overrides `tone` with a journal's color; an action has the props of `Button`.
+ */
+export function EmptyState({
+  icon: Glyph,
+  tone = 'accent',
+  tintColor,
+  title,
+  message,
+  action,
+  secondaryAction,
+  children,
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = tintColor ?? colors[TONES[tone].foreground];
+  return (
+    <View style={styles.container}>
+      <View
+        aria-hidden
+        style={[styles.outerRing, { backgroundColor: applyAlpha(color, 0.08) }]}
+      >
+        <View
+          style={[
+            styles.innerRing,
+            { backgroundColor: applyAlpha(color, 0.14) },
+          ]}
+        >
+          <Glyph color={color} size={40} />
+        </View>
+      </View>
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {message && (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {children}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} />
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ radii, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
+  },
+  outerRing: {
+    marginBottom: spacing.sm,
+    padding: 20,
+    borderRadius: radii.round,
+  },
+  innerRing: { padding: spacing.xl, borderRadius: radii.round },
+  message: { maxWidth: 320 },
+  actions: {
+    width: '100%',
+    maxWidth: 300,
+    gap: spacing.xs,
+    marginTop: spacing.lg,
+  },
+}));

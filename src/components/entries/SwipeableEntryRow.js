@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useOverlay } from '../../context/OverlayContext';
+import { createStyleHook } from '../../theme';
+import { IconSquare, Touchable } from '../common';
+import { EntryCard } from './EntryCard';
+
+/**
+ * An entry whose `actions` (from `useEntryActions`) are reached by a swipe, a
+ * long press or the VoiceOver rotor.
+ */
+export function SwipeableEntryRow({ entry, actions }) {
+  const styles = useStyles();
+  const { t } = useTranslation('entries');
+  const navigation = useNavigation();
+  const { showActionSheet } = useOverlay();
+  const swipeableRef = useRef(null);
+
+  // The list recycles rows, and an open row must not pass to another entry.
+  useEffect(() => {
+    swipeableRef.current?.reset();
+  }, [entry.id]);
+
+  const rowActions = [
+    actions.canMove(entry) && {
+      icon: FolderInput,
+      title: t('move.title'),
+      onPress: () => actions.showMoveSheet(entry),
+    },
+    {
+      icon: Trash2,
+      title: t('deletion.confirm'),
+      isDestructive: true,
+      onPress: () => actions.confirmDeletion(entry),
+    },
+  ].filter(Boolean);
+
+  function renderSwipeActions() {
+    return (
+      <View aria-hidden style={styles.actions}>
+        {rowActions.map(({ icon, title, isDestructive, onPress }) => (
+          <Touchable
+            key={title}
+            aria-label={title}
+            onPress={() => {
+              swipeableRef.current.close();
+              onPress();
+            }}
+          >
+            <IconSquare
+              icon={icon}
+              tone={isDestructive ? 'danger' : 'accent'}
+              size={52}
+            />
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderSwipeActions}
+      childrenContainerStyle={styles.row}
+    >
+      <EntryCard
+        entry={entry}
+        onPress={() =>
+          navigation.navigate('EntryDetail', { entryId: entry.id })
+        }
+        onLongPress={() => showActionSheet({ actions: rowActions })}
+        accessibilityActions={rowActions.map(({ title }) => ({
+          name: title,
+          label: title,
+        }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          rowActions
+            .find(({ title }) => title === nativeEvent.actionName)
+            .onPress()
+        }
+      />
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, spacing }) => ({
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 5,
+    backgroundColor: colors.background,
+  },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+}));

@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { ActionSheet } from '../components/common/ActionSheet';
+import { ConfirmationDialog } from '../components/common/ConfirmationDialog';
+import { Toast } from '../components/common/Toast';
+import { OverlayContext } from './OverlayContext';
+import { useServices } from './ServicesContext';
+
+function createOverlayController() {
+  const store = createStore(() => ({ dialog: null, sheet: null, toast: null }));
+
+  /** Closes the dialog and the sheet; an open dialog resolves to `isConfirmed`. */
+  function closeModals(isConfirmed = false) {
+    store.getState().dialog?.resolve(isConfirmed);
+    store.setState({ dialog: null, sheet: null });
+  }
+
+  function openModal(state) {
+    closeModals();
+    Keyboard.dismiss();
+    store.setState(state);
+  }
+
+  return {
+    store,
+    closeModals,
+    confirmAction: dialog =>
+      new Promise(resolve => openModal({ dialog: { ...dialog, resolve } })),
+    showActionSheet: sheet => openModal({ sheet }),
+    showToast: (message, { tone = 'success' } = {}) =>
+      store.setState({ toast: { message, tone } }),
+    hideToast: () => store.setState({ toast: null }),
+  };
+}
+
+export function OverlayProvider({ children }) {
+  const { session } = useServices();
+  const [controller] = useState(createOverlayController);
+  const { dialog, sheet, toast } = useStore(controller.store);
+
+  // A dialog or sheet refers to a screen that a session change unmounts.
+  useEffect(
+    () =>
+      session.store.subscribe((state, previousState) => {
+        if (state.status !== previousState.status) {
+          controller.closeModals();
+        }
+      }),
+    [session, controller],
+  );
+
+  return (
+    <OverlayContext value={controller}>
+      {children}
+      {sheet && (
+        <ActionSheet {...sheet} onClose={() => controller.closeModals()} />
+      )}
+      {dialog && (
+        <ConfirmationDialog {...dialog} onClose={controller.closeModals} />
+      )}
+      {toast && <Toast toast={toast} onHide={controller.hideToast} />}
+    </OverlayContext>
+  );
+}

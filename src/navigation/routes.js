@@ -1,0 +1,23 @@
+import { EntryDetailScreen } from '../screens/EntryDetail/EntryDetailScreen';
+import { JournalDetailScreen } from '../screens/JournalDetail/JournalDetailScreen';
+import { JournalEditorScreen } from '../screens/JournalEditor/JournalEditorScreen';
+import { JournalsScreen } from '../screens/Journals/JournalsScreen';
+import { RecorderScreen } from '../screens/Recorder/RecorderScreen';
+import { SHEET_OPTIONS } from './screenOptions';
+
+/** The screens of a signed-in session; the first is the home screen. */
+export const ROUTES = [
+  { name: 'Journals', component: JournalsScreen },
+  {
+    name: 'JournalEditor',
+    component: JournalEditorScreen,
+    options: SHEET_OPTIONS,
+  },
+  { name: 'JournalDetail', component: JournalDetailScreen },
+  { name: 'EntryDetail', component: EntryDetailScreen },
+  {
+    name: 'Recorder',
+    component: RecorderScreen,
+    options: { ...SHEET_OPTIONS, presentation: 'fullScreenModal' },
+  },
+];

@@ -1,0 +1,81 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  Logo,
+  OfflineBanner,
+  QueryFallback,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../components/common';
+import { CaptureCard } from '../../components/journals/CaptureCard';
+import { Greeting } from '../../components/journals/Greeting';
+import { JournalGrid } from '../../components/journals/JournalGrid';
+import { useJournalsQuery } from '../../hooks/useJournals';
+import { createStyleHook } from '../../theme';
+
+export function JournalsScreen({ navigation }) {
+  const styles = useStyles();
+  const { t } = useTranslation('journals');
+  const journalsQuery = useJournalsQuery();
+  const journals = journalsQuery.data;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        left={
+          <View style={styles.brand}>
+            <Logo size={28} />
+            <Text variant="barTitle">{t('common:appName')}</Text>
+          </View>
+        }
+      />
+      <OfflineBanner message={t('offline')} />
+      <Greeting />
+      {!journals && <QueryFallback query={journalsQuery} />}
+      {journals?.length === 0 && (
+        <EmptyState
+          icon={NotebookPen}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{
+            icon: Plus,
+            label: t('newJournal'),
+            onPress: () => navigation.navigate('JournalEditor'),
+          }}
+        />
+      )}
+      {journals?.length > 0 && (
+        <>
+          <CaptureCard />
+          <View style={styles.gridHeader}>
+            <Text role="heading" variant="title">
+              {t('title')}
+            </Text>
+          </View>
+          <JournalGrid journals={journals} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  gridHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginBottom: -spacing.xs,
+  },
+}));
