@@ -19,6 +19,7 @@ import { useJournal } from '../../hooks/useJournals';
 import { useStopPlaybackOnBlur } from '../../hooks/useStopPlaybackOnBlur';
 import { EntryFooter } from './EntryFooter';
 import { EntryHeading } from './EntryHeading';
+import { isChangeAllowed } from './entryLength';
 import { useDraft } from './useDraft';
 
 export function EntryEditor({ initialEntry, journalId }) {
@@ -107,7 +108,7 @@ function EntryBody({ draft, isReadOnly, isNew, hasMemo }) {
       placeholder={t(hasMemo ? 'body.memoPlaceholder' : 'body.placeholder')}
       autoFocus={isNew}
       value={body}
-      onChangeText={draft.setBody}
+      onChangeText={text => isChangeAllowed(body, text) && draft.setBody(text)}
       style={styles.input}
     />
   );

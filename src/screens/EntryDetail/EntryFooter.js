@@ -10,6 +10,7 @@ import { MAX_ENTRY_LENGTH } from '../../constants/limits';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE, createStyleHook } from '../../theme';
 import { countCharacters } from '../../utils/text';
+import { isEntryFull } from './entryLength';
 
 const COUNTER_THRESHOLD = MAX_ENTRY_LENGTH * 0.9;
 
@@ -20,7 +21,7 @@ export function EntryFooter({ draft, onMove, onDelete }) {
   const { formatNumber } = useFormatter();
   const { entryId, body, saveState, hasContinuation } = useStore(draft.store);
   const characterCount = countCharacters(body);
-  const isFull = characterCount >= MAX_ENTRY_LENGTH;
+  const isFull = isEntryFull(characterCount);
   const isFailed = saveState === 'failed';
   const limit = formatNumber(MAX_ENTRY_LENGTH);
   const isUnsaved = entryId === null && saveState === 'saved';

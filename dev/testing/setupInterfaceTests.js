@@ -1,0 +1,16 @@
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { disposePhones } from './phone';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+// A query resolves as soon as it matches; the timeout only bounds a failure.
+configure({ asyncUtilTimeout: 15_000 });
+
+afterEach(disposePhones);
