@@ -10,6 +10,8 @@ const ESM_PACKAGES = [
   '@noble',
   '@formatjs',
   'uuid',
+  'fast-check',
+  'pure-rand',
 ];
 const NODE_DIRECTORIES = [
   'src/api',
@@ -50,6 +52,7 @@ module.exports = {
     {
       ...nodeConfig,
       displayName: 'integration',
+      globalSetup: '<rootDir>/integration/support/globalSetup.js',
       testMatch: ['<rootDir>/integration/**/*.test.js'],
     },
     {
