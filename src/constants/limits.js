@@ -1,0 +1,3 @@
+export const MAX_JOURNAL_NAME_LENGTH = 40;
+export const MAX_ENTRY_LENGTH = 20_000;
+export const MAX_SUMMARY_INPUT_LENGTH = 60_000;

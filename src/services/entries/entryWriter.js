@@ -1,0 +1,52 @@
+import { MAX_ENTRY_LENGTH } from '../../constants/limits';
+import { getCreationFields } from '../../utils/localDate';
+import { splitText } from '../../utils/text';
+import { generateId } from '../crypto/ids';
+import { getRecordRow } from '../records/recordStore';
+
+/** The ways in which text enters an entry, none of which drops a character. */
+export function createEntryWriter({ recordStore, keyring, crypto, clock }) {
+  /** An unsaved, empty entry dated now. */
+  function buildEntry({ journalId, kind }) {
+    return {
+      id: generateId(crypto),
+      recordType: 'entry',
+      journalId,
+      kind,
+      body: '',
+      durationSec: null,
+      language: null,
+      ...getCreationFields(clock),
+    };
+  }
+
+  /** Saves `entry`. Text past the length limit continues in following entries. */
+  async function saveEntry(transaction, entry) {
+    const [body, ...continuations] = splitText(entry.body, MAX_ENTRY_LENGTH);
+    for (const [index, continuation] of continuations.entries()) {
+      await recordStore.saveRecord(transaction, {
+        ...entry,
+        id: generateId(crypto),
+        body: continuation,
+        durationSec: null,
+        createdAt: entry.createdAt + index + 1,
+      });
+    }
+    return recordStore.saveRecord(transaction, { ...entry, body });
+  }
+
+  /** Keeps a replaced text. Every device derives the same id, so it appears once. */
+  async function saveConflictCopy(transaction, entry) {
+    const id = keyring.deriveId('conflict', entry.id, entry.body);
+    const row = await getRecordRow(transaction, id);
+    if (!row || row.is_deleted) {
+      await recordStore.saveRecord(transaction, {
+        ...entry,
+        id,
+        conflictOf: entry.id,
+      });
+    }
+  }
+
+  return { buildEntry, saveEntry, saveConflictCopy };
+}

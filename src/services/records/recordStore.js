@@ -1,0 +1,167 @@
+import { AppError } from '../../utils/AppError';
+import { createPreview, createPreviewCipher } from './previews';
+import { isTombstone, parseRecord } from './recordSchemas';
+
+const UPSERT_SQL = `
+  INSERT INTO records (id, record_type, key_id, version, updated_at, is_deleted,
+    journal_id, local_date, created_at, level, has_text, nonce, preview, ciphertext)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+  ON CONFLICT (id) DO UPDATE SET
+    key_id = excluded.key_id, version = excluded.version,
+    updated_at = excluded.updated_at, is_deleted = excluded.is_deleted,
+    journal_id = excluded.journal_id, local_date = excluded.local_date,
+    created_at = excluded.created_at, level = excluded.level,
+    has_text = excluded.has_text, nonce = excluded.nonce,
+    preview = excluded.preview, ciphertext = excluded.ciphertext`;
+
+/**
+ * @typedef {object} Envelope A record in encrypted form.
+ * @property {string} id
+ * @property {'journal' | 'entry' | 'summary'} recordType
+ * @property {number} version
+ * @property {string} keyId
+ * @property {Uint8Array} nonce
+ * @property {Uint8Array} ciphertext
+ */
+
+/** @returns {Envelope} */
+export function toEnvelope(row) {
+  return {
+    id: row.id,
+    recordType: row.record_type,
+    version: row.version,
+    keyId: row.key_id,
+    nonce: row.nonce,
+    ciphertext: row.ciphertext,
+  };
+}
+
+export async function getRecordRow(executor, id) {
+  const [row] = await executor.query('SELECT * FROM records WHERE id = ?', [
+    id,
+  ]);
+  return row ?? null;
+}
+
+/** The only writer of the `records` table. */
+export function createRecordStore({
+  recordCipher,
+  bulkCipher,
+  keyring,
+  clock,
+}) {
+  const previewCipher = createPreviewCipher({ bulkCipher, keyring });
+
+  /** Null if the envelope fails authentication or validation. */
+  function decryptEnvelope(envelope) {
+    try {
+      const key = keyring.getKey(envelope.keyId);
+      return parseRecord(recordCipher.decryptRecord(key, envelope));
+    } catch {
+      return null;
+    }
+  }
+
+  const decryptRow = row => decryptEnvelope(toEnvelope(row));
+
+  /** The preview of a live entry or summary row; null if it is unreadable. */
+  function decryptPreview(row) {
+    try {
+      return previewCipher.decryptPreview(row.preview, toEnvelope(row));
+    } catch {
+      const record = decryptRow(row);
+      return record && createPreview(record);
+    }
+  }
+
+  /** Null for an absent or deleted record. Throws for an unreadable one. */
+  async function getRecord(executor, id) {
+    const row = await getRecordRow(executor, id);
+    if (!row || row.is_deleted) {
+      return null;
+    }
+    const record = decryptRow(row);
+    if (!record) {
+      throw new AppError('record_unreadable', `id=${id} cannot be decrypted`);
+    }
+    return record;
+  }
+
+  /** Stores `envelope` unchanged. `record` is its decrypted content. */
+  async function storeEnvelope(transaction, envelope, record) {
+    const hasBody = record.recordType !== 'journal' && !isTombstone(record);
+    await transaction.query(UPSERT_SQL, [
+      record.id,
+      record.recordType,
+      envelope.keyId,
+      record.version,
+      record.updatedAt,
+      Number(isTombstone(record)),
+      record.journalId ?? null,
+      record.localDate ?? record.periodStart ?? null,
+      record.createdAt ?? null,
+      record.level ?? null,
+      Number(hasBody && record.body.trim() !== ''),
+      envelope.nonce,
+      hasBody ? previewCipher.encryptPreview(record, envelope) : null,
+      envelope.ciphertext,
+    ]);
+    transaction.markChanged();
+  }
+
+  /** Encrypts under the active key, keeping `version` and `updatedAt`. */
+  async function storeRecord(transaction, fields) {
+    const record = parseRecord(fields);
+    const { keyId, key } = keyring.getActiveKey();
+    const envelope = { keyId, ...recordCipher.encryptRecord(key, record) };
+    await storeEnvelope(transaction, envelope, record);
+    return record;
+  }
+
+  /** Stores a local change as the next version, also over a tombstone. */
+  async function saveRecord(transaction, fields) {
+    const [row] = await transaction.query(
+      'SELECT version FROM records WHERE id = ?',
+      [fields.id],
+    );
+    return storeRecord(transaction, {
+      deletedAt: null,
+      ...fields,
+      version: (row?.version ?? 0) + 1,
+      updatedAt: clock.now(),
+    });
+  }
+
+  /** Removes the row and leaves no tombstone, so other devices keep theirs. */
+  async function removeRow(transaction, id) {
+    await transaction.query('DELETE FROM records WHERE id = ?', [id]);
+    transaction.markChanged();
+  }
+
+  async function deleteRecord(transaction, id) {
+    const row = await getRecordRow(transaction, id);
+    if (!row || row.is_deleted) {
+      return;
+    }
+    const isReadable = row.preview ? decryptPreview(row) : decryptRow(row);
+    if (isReadable) {
+      const recordType = row.record_type;
+      await saveRecord(transaction, { id, recordType, deletedAt: clock.now() });
+    } else {
+      // A tombstone would also delete the readable copies on other devices.
+      await removeRow(transaction, id);
+    }
+  }
+
+  return {
+    decryptEnvelope,
+    decryptRow,
+    decryptPreview,
+    getRecord,
+    storeEnvelope,
+    storeRecord,
+    saveRecord,
+    removeRow,
+    deleteRecord,
+  };
+}

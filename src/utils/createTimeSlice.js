@@ -1,0 +1,17 @@
+const SLICE_MS = 20;
+
+/**
+ * Keeps bulk work from blocking the interface. It measures processor work, so
+ * it uses real time and not the injected clock.
+ */
+export function createTimeSlice() {
+  let startedAt = performance.now();
+  return {
+    async yieldIfExpired() {
+      if (performance.now() - startedAt >= SLICE_MS) {
+        await new Promise(resolve => setTimeout(resolve, 0));
+        startedAt = performance.now();
+      }
+    },
+  };
+}
