@@ -1,0 +1,83 @@
+import { createApi } from '../api/createApi';
+import { createHttp } from '../api/http';
+import { createI18n } from '../locales/createI18n';
+import { createAccount } from './account/account';
+import { createCredentials } from './auth/credentials';
+import { createLocalData } from './auth/localData';
+import { createSession } from './auth/session';
+import { createBulkCipher } from './crypto/bulkCipher';
+import { createFileCipher } from './crypto/fileCipher';
+import { createKeyring } from './crypto/keyring';
+import { createRecordCipher } from './crypto/recordCipher';
+import { createDatabase } from './database/database';
+import { createDrafts } from './entries/drafts';
+import { createEntries } from './entries/entries';
+import { createEntryWriter } from './entries/entryWriter';
+import { createJournals } from './journals/journals';
+import { createConnectivity } from './network/connectivity';
+import { createAudioStore } from './recording/audioStore';
+import { createCaptures } from './recording/captures';
+import { createPlayback } from './recording/playback';
+import { createRecording } from './recording/recording';
+import { createRecordDeletion } from './records/recordDeletion';
+import { createRecordStore } from './records/recordStore';
+import { createSettings } from './settings/settings';
+import { createTranscriber } from './transcription/transcriber';
+import { createTranscriptionQueue } from './transcription/transcriptionQueue';
+
+/**
+ * Builds every service in dependency order. Each factory picks what it needs
+ * from the adapters and the services before it, which the result also holds.
+ *
+ * @param {import('../native/interfaces').Adapters} adapters
+ */
+export function createServices({ database: databaseAdapter, ...adapters }) {
+  const services = { ...adapters, databaseAdapter };
+
+  services.settings = createSettings(services);
+  services.i18n = createI18n(services.settings.store);
+  services.http = createHttp({
+    ...services,
+    getToken: () => services.credentials.getToken(),
+  });
+  services.api = createApi(services.http);
+  services.credentials = createCredentials(services);
+  services.connectivity = createConnectivity(services);
+
+  services.keyring = createKeyring(services);
+  services.recordCipher = createRecordCipher(services);
+  services.bulkCipher = createBulkCipher(services);
+  services.fileCipher = createFileCipher(services);
+  services.database = createDatabase(services);
+  services.recordStore = createRecordStore(services);
+  services.audioStore = createAudioStore(services);
+  services.recordDeletion = createRecordDeletion(services);
+  services.account = createAccount(services);
+  services.billing = services.createBilling(services.api.billing);
+  services.localData = createLocalData(services);
+
+  services.journals = createJournals(services);
+  services.entries = createEntries(services);
+  services.entryWriter = createEntryWriter(services);
+  services.drafts = createDrafts(services);
+
+  services.playback = createPlayback(services);
+  services.captures = createCaptures(services);
+  services.recording = createRecording(services);
+  services.transcriber = createTranscriber(services);
+  services.transcriptions = createTranscriptionQueue(services);
+
+  services.session = createSession({
+    ...services,
+    workers: [
+      services.account,
+      services.drafts,
+      services.playback,
+      services.captures,
+      { stop: services.recording.reset },
+      services.transcriptions,
+    ],
+  });
+
+  return services;
+}
