@@ -2,6 +2,7 @@ import { EntryDetailScreen } from '../screens/EntryDetail/EntryDetailScreen';
 import { JournalDetailScreen } from '../screens/JournalDetail/JournalDetailScreen';
 import { JournalEditorScreen } from '../screens/JournalEditor/JournalEditorScreen';
 import { JournalsScreen } from '../screens/Journals/JournalsScreen';
+import { PAYWALL_ROUTES } from '../screens/Paywall/routes';
 import { RecorderScreen } from '../screens/Recorder/RecorderScreen';
 import { SHEET_OPTIONS } from './screenOptions';
 
@@ -20,4 +21,5 @@ export const ROUTES = [
     component: RecorderScreen,
     options: { ...SHEET_OPTIONS, presentation: 'fullScreenModal' },
   },
+  ...PAYWALL_ROUTES,
 ];
