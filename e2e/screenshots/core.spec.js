@@ -228,17 +228,12 @@ captureInVariants('recorder states', VARIANTS, async ({ phone, capture }) => {
 });
 
 captureInVariants('memo states', VARIANTS, async ({ phone, capture }) => {
-  const openNewestEntry = () =>
-    phone.page
-      .getByRole('button', { name: /· 0:0\d/ })
-      .first()
-      .click();
   await openNewJournal(phone);
 
   await failTranscriptions(phone, 422, { code: 'no_speech' });
   await recordMemo(phone);
   await capture('journal-failed', 'Failed');
-  await openNewestEntry();
+  await phone.tapButton(/Failed/);
   await capture('entry-failed', 'Saved');
   await phone.tapButton('Back');
 
@@ -250,7 +245,7 @@ captureInVariants('memo states', VARIANTS, async ({ phone, capture }) => {
   await phone.controls.setConditions({ isOnline: false });
   await recordMemo(phone);
   await capture('journal-pending', 'Pending upload');
-  await openNewestEntry();
+  await phone.tapButton(/Pending upload/);
   await capture('entry-memo', 'back online');
   await phone.tapButton('Back');
 

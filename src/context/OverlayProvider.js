@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { ActionSheet } from '../components/common/ActionSheet';
 import { ConfirmationDialog } from '../components/common/ConfirmationDialog';
@@ -52,7 +52,9 @@ export function OverlayProvider({ children }) {
 
   return (
     <OverlayContext value={controller}>
-      {children}
+      <View aria-hidden={Boolean(dialog || sheet)} style={styles.content}>
+        {children}
+      </View>
       {sheet && (
         <ActionSheet {...sheet} onClose={() => controller.closeModals()} />
       )}
@@ -63,3 +65,7 @@ export function OverlayProvider({ children }) {
     </OverlayContext>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

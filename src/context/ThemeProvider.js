@@ -1,6 +1,11 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  Appearance,
+  StatusBar,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
 import { useSetting } from '../hooks/useAppStores';
 import { ThemeContext, createTheme } from '../theme';
 
@@ -10,6 +15,11 @@ export function ThemeProvider({ children }) {
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
   const { fontScale } = useWindowDimensions();
   const { language } = useTranslation().i18n;
+
+  // System views, such as the share sheet, follow the app's choice too.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
 
   const theme = useMemo(
     () => createTheme({ colorScheme, language, fontScale }),

@@ -25,9 +25,9 @@ export function Toast({ toast, onHide }) {
 
   return (
     <Overlay position="top">
-      <View role="alert" style={styles.toast}>
-        <Icon icon={TONE_ICONS[toast.tone]} color={toast.tone} size={20} />
-        <Text variant="label" style={styles.message}>
+      <View role="alert" pointerEvents="none" style={styles.toast}>
+        <Icon icon={TONE_ICONS[toast.tone]} color="background" size={20} />
+        <Text variant="label" color="background" style={styles.message}>
           {toast.message}
         </Text>
       </View>
@@ -44,9 +44,7 @@ const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
     boxShadow: shadows.raised,
   },
   message: { flexShrink: 1 },

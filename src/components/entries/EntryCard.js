@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { createStyleHook } from '../../theme';
 import { Card, Icon, Text, Touchable } from '../common';
 import { EntryStatusChip } from './EntryStatusChip';
-import { MemoNotice } from './MemoNotice';
+import { MemoCaption } from './MemoNotice';
 import { MemoPlayer } from './MemoPlayer';
 
 /** An entry in a list. Other props go to its button. */
@@ -58,7 +58,7 @@ export function EntryCard({ entry, ...buttonProps }) {
       {hasMemoControls && (
         <View style={styles.memo}>
           <MemoPlayer entry={entry} />
-          <MemoNotice entry={entry} isCompact />
+          {entry.memo.errorCode && <MemoCaption entry={entry} />}
         </View>
       )}
     </Card>

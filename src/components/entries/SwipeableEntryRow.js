@@ -80,11 +80,11 @@ export function SwipeableEntryRow({ entry, actions }) {
           name: title,
           label: title,
         }))}
-        onAccessibilityAction={({ nativeEvent }) =>
+        onAccessibilityAction={({ nativeEvent }) => {
           rowActions
             .find(({ title }) => title === nativeEvent.actionName)
-            .onPress()
-        }
+            .onPress();
+        }}
       />
     </Swipeable>
   );

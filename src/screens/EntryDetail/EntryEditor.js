@@ -10,7 +10,7 @@ import {
   Text,
   TextInput,
 } from '../../components/common';
-import { MemoNotice } from '../../components/entries/MemoNotice';
+import { MemoBanner } from '../../components/entries/MemoNotice';
 import { MemoPlayer } from '../../components/entries/MemoPlayer';
 import { ReadOnlyBanner } from '../../components/journals/ReadOnlyBanner';
 import { useAdapters } from '../../context/ServicesContext';
@@ -76,7 +76,7 @@ export function EntryEditor({ initialEntry, journalId }) {
         <Banner title={t('status.conflictCopy')} message={t('conflictCopy')} />
       )}
       {entry.memo && <MemoPlayer entry={entry} />}
-      {entry.memo && <MemoNotice entry={entry} />}
+      {entry.memo && <MemoBanner entry={entry} />}
       <EntryBody
         draft={draft}
         isReadOnly={isReadOnly}

@@ -54,7 +54,7 @@ test('creates no entry when nothing was typed', async () => {
 
 test('shows a failed save and stays open', async () => {
   const { services } = await openNewEntry();
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   jest
     .spyOn(services.database, 'runTransaction')
     .mockRejectedValue(new Error('disk is full'));
@@ -112,7 +112,7 @@ test('does not revive a deleted entry with unsaved typing', async () => {
 });
 
 test('explains a conflict copy', async () => {
-  await openEntry('Other text', { isConflictCopy: true });
+  await openEntry('Other text', { conflictOf: crypto.randomUUID() });
 
   expect(screen.getByText(/edited in two places/)).toBeOnTheScreen();
 });
