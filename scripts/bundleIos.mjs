@@ -52,10 +52,10 @@ function createBundle(serverUrl) {
 
 /** Returns the bundle's module paths, relative to the project root. */
 function listModulePaths() {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  return sources.map(source =>
-    source.replace(rootDirectory, '').replaceAll('\\', '/').replace(/^\//, ''),
-  );
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(source => source.replaceAll('\\', '/').replace(/^\//, ''));
 }
 
 function checkModulePaths(modulePaths) {

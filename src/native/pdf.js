@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { generatePDF } from 'react-native-html-to-pdf';
 
 const BASE_TIMEOUT_MS = 30_000;
 const TIMEOUT_MS_PER_CHARACTER = 0.05;
@@ -27,6 +26,8 @@ export function createPdf({ files, clock }) {
   }
 
   async function createFile({ html, pageWidth, pageHeight, pageMargin }) {
+    // Loading the module creates a web view, which would slow every launch.
+    const { generatePDF } = require('react-native-html-to-pdf');
     const { filePath } = await waitForConversion(
       generatePDF({
         html,
