@@ -73,6 +73,9 @@ export function createFakeApi({ clock, plan = 'free' }) {
   handlers.set('POST /stats', () => ({ status: 204 }));
   handlers.set('GET /account', ({ account }) => ({ data: account }));
   handlers.set('DELETE /account', () => ({ status: 204 }));
+  handlers.set('GET /account/email', () => ({
+    data: { isAvailable: false, address: null, pendingAddress: null },
+  }));
   handlers.set('DELETE /auth/session', () => ({ status: 204 }));
   handlers.set('POST /auth/session', ({ body: { deviceId, timeZone } }) => {
     if (!accountsByDeviceId.has(deviceId)) {

@@ -5,6 +5,7 @@ import { createAccount } from './account/account';
 import { createCredentials } from './auth/credentials';
 import { createLocalData } from './auth/localData';
 import { createSession } from './auth/session';
+import { createCalendar } from './calendar/calendar';
 import { createBulkCipher } from './crypto/bulkCipher';
 import { createFileCipher } from './crypto/fileCipher';
 import { createKeyring } from './crypto/keyring';
@@ -14,6 +15,7 @@ import { createDrafts } from './entries/drafts';
 import { createEntries } from './entries/entries';
 import { createEntryWriter } from './entries/entryWriter';
 import { createJournals } from './journals/journals';
+import { createLock } from './lock/lock';
 import { createConnectivity } from './network/connectivity';
 import { createAudioStore } from './recording/audioStore';
 import { createCaptures } from './recording/captures';
@@ -21,7 +23,15 @@ import { createPlayback } from './recording/playback';
 import { createRecording } from './recording/recording';
 import { createRecordDeletion } from './records/recordDeletion';
 import { createRecordStore } from './records/recordStore';
+import { createReminder } from './reminder/reminder';
+import { createSearch } from './search/search';
+import { createSearchBlocks } from './search/searchBlocks';
 import { createSettings } from './settings/settings';
+import { createStats } from './stats/stats';
+import { createSummaries } from './summaries/summaries';
+import { createSummarizer } from './summaries/summarizer';
+import { createSummaryPlanner } from './summaries/summaryPlanner';
+import { createSummarySources } from './summaries/summarySources';
 import { createTranscriber } from './transcription/transcriber';
 import { createTranscriptionQueue } from './transcription/transcriptionQueue';
 
@@ -67,17 +77,35 @@ export function createServices({ database: databaseAdapter, ...adapters }) {
   services.transcriber = createTranscriber(services);
   services.transcriptions = createTranscriptionQueue(services);
 
+  services.summarySources = createSummarySources(services);
+  services.summaries = createSummaries(services);
+  services.summaryPlanner = createSummaryPlanner(services);
+  services.summarizer = createSummarizer(services);
+
+  services.searchBlocks = createSearchBlocks(services);
+  services.search = createSearch(services);
+  services.calendar = createCalendar(services);
+
+  services.lock = createLock(services);
+  services.stats = createStats(services);
+
   services.session = createSession({
     ...services,
     workers: [
+      services.lock,
       services.account,
       services.drafts,
       services.playback,
       services.captures,
       { stop: services.recording.reset },
       services.transcriptions,
+      services.summarizer,
+      services.search,
+      services.stats,
     ],
   });
+
+  services.reminder = createReminder(services);
 
   return services;
 }

@@ -1,5 +1,6 @@
 import { decodeJson, encodeJson } from '../../utils/bytes';
-import { truncateText } from '../../utils/text';
+import { countCharacters, truncateText } from '../../utils/text';
+import { digestText } from '../crypto/digestText';
 
 const PREVIEW_LENGTH = 160;
 const SCANNED_LENGTH = 4 * PREVIEW_LENGTH;
@@ -21,7 +22,14 @@ export function createPreview(record) {
  * The record's ciphertext is the associated data: a preview decrypts only
  * beside the undamaged record that it was made from.
  */
-export function createPreviewCipher({ bulkCipher, keyring }) {
+export function createPreviewCipher({ bulkCipher, keyring, crypto }) {
+  /** Adds what summaries need to know of a source without decrypting it. */
+  const createStoredPreview = record => ({
+    ...createPreview(record),
+    characterCount: countCharacters(record.body),
+    bodyDigest: digestText(crypto, record.body),
+  });
+
   const getContext = ({ keyId, ciphertext }) => ({
     key: keyring.getKey(keyId),
     purpose: 'preview',
@@ -29,10 +37,11 @@ export function createPreviewCipher({ bulkCipher, keyring }) {
   });
 
   return {
+    createStoredPreview,
     encryptPreview: (record, envelope) =>
       bulkCipher.encryptBlock(
         getContext(envelope),
-        encodeJson(createPreview(record)),
+        encodeJson(createStoredPreview(record)),
       ),
     decryptPreview: (block, envelope) =>
       decodeJson(bulkCipher.decryptBlock(getContext(envelope), block)),

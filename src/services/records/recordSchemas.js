@@ -37,6 +37,9 @@ const LIVE_SCHEMAS = {
     periodStart: z.iso.date(),
     periodEnd: z.iso.date(),
     sourceIds: z.array(z.string()),
+    sourceType: z.enum(['entries', 'summaries']).optional(),
+    sourceDigest: z.string().optional(),
+    isInputCut: z.boolean().optional(),
     body: z.string(),
   }),
 };

@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/AppError';
-import { createPreview, createPreviewCipher } from './previews';
+import { createPreviewCipher } from './previews';
 import { isTombstone, parseRecord } from './recordSchemas';
 
 const UPSERT_SQL = `
@@ -48,9 +48,10 @@ export function createRecordStore({
   recordCipher,
   bulkCipher,
   keyring,
+  crypto,
   clock,
 }) {
-  const previewCipher = createPreviewCipher({ bulkCipher, keyring });
+  const previewCipher = createPreviewCipher({ bulkCipher, keyring, crypto });
 
   /** Null if the envelope fails authentication or validation. */
   function decryptEnvelope(envelope) {
@@ -70,7 +71,7 @@ export function createRecordStore({
       return previewCipher.decryptPreview(row.preview, toEnvelope(row));
     } catch {
       const record = decryptRow(row);
-      return record && createPreview(record);
+      return record && previewCipher.createStoredPreview(record);
     }
   }
 
