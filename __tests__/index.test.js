@@ -86,11 +86,17 @@ jest.resetModules();
 const { render, waitFor } = require('@testing-library/react-native');
 const { AppRegistry } = require('react-native');
 
-const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-registerNativeModules();
-removeBuiltInsThatHermesLacks();
-require('../index');
-const Root = registerComponent.mock.lastCall[1]();
+// With a cold cache, loading index.js transforms the whole app.
+const LOAD_TIMEOUT_MS = 300_000;
+let Root;
+
+beforeAll(() => {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  registerNativeModules();
+  removeBuiltInsThatHermesLacks();
+  require('../index');
+  Root = registerComponent.mock.lastCall[1]();
+}, LOAD_TIMEOUT_MS);
 
 test('reaches Sign-in without the built-ins that Hermes lacks', async () => {
   const { findByRole } = await render(<Root />);
