@@ -1,3 +1,5 @@
+import { concatBytes } from '../utils/bytes';
+
 const CIPHER_NAME = 'chacha20-poly1305';
 const TAG_LENGTH = 16;
 const KEY_LENGTH = 32;
@@ -10,18 +12,6 @@ const PKCS8_HEADER = Uint8Array.from([
   0x30, 0x2e, 0x02, 0x01, 0x00, 0x30, 0x05, 0x06, 0x03, 0x2b, 0x65, 0x6e, 0x04,
   0x22, 0x04, 0x20,
 ]);
-
-function concatBytes(...parts) {
-  const bytes = new Uint8Array(
-    parts.reduce((length, part) => length + part.length, 0),
-  );
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
 
 function encodeDerKey(header, rawKey) {
   if (rawKey.length !== KEY_LENGTH) {
