@@ -1,8 +1,9 @@
 const fs = require('node:fs/promises');
 const { test: baseTest, expect } = require('@playwright/test');
+const axios = require('axios');
 const { DEFAULT_WIDTH, PHONE_MODELS } = require('../dev/options');
 const { dumpDatabaseText } = require('../dev/stack/database');
-const { createPhone } = require('./support/phone');
+const { START_TIMEOUT_MS, createPhone } = require('./support/phone');
 
 const METRO_SOCKET_PATH = /\/(hot|message)(\?|$)/;
 
@@ -35,8 +36,16 @@ function rejectOnLoadFailure(page) {
   });
 }
 
-/** What the server has stored and logged. */
+async function removeAccount(accountId) {
+  const config = await axios.get(
+    `${process.env.E2E_PREVIEW_URL}/preview/config`,
+  );
+  await axios.delete(`${config.data.serverUrl}/dev/accounts/${accountId}`);
+}
+
+/** Reaches the server without going through a phone. */
 const server = {
+  removeAccount,
   dumpDatabaseText: () => dumpDatabaseText(getVariable('E2E_DATABASE_URL')),
   listAudioFiles: () => fs.readdir(getVariable('E2E_AUDIO_DIRECTORY')),
   readLog: () => fs.readFile(getVariable('E2E_SERVER_LOG'), 'utf8'),
@@ -44,9 +53,10 @@ const server = {
 
 const test = baseTest.extend({
   /** Opens freshly installed phones. An uncaught error on one fails the test. */
-  async openPhone({ browser }, use) {
+  async openPhone({ browser }, provideFixture, testInfo) {
     const contexts = [];
     const pageErrors = [];
+    const consoleLines = [];
 
     async function openPhone({
       name = 'a',
@@ -68,6 +78,9 @@ const test = baseTest.extend({
       await context.routeWebSocket(METRO_SOCKET_PATH, () => {});
 
       const page = await context.newPage();
+      page.on('console', message =>
+        consoleLines.push(`${name}: ${message.text()}`),
+      );
       page.on('pageerror', error =>
         pageErrors.push(error.stack || error.message),
       );
@@ -82,13 +95,16 @@ const test = baseTest.extend({
 
       const phone = createPhone(page);
       await Promise.race([
-        page.goto(url.href, { timeout: 150_000 }).then(phone.waitForStart),
+        page
+          .goto(url.href, { timeout: START_TIMEOUT_MS })
+          .then(phone.waitForStart),
         rejectOnLoadFailure(page),
       ]);
       return phone;
     }
 
-    await use(openPhone);
+    await provideFixture(openPhone);
+    await testInfo.attach('console', { body: consoleLines.join('\n') });
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
   },

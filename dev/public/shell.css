@@ -28,7 +28,7 @@
 .bezel iframe {
   display: block;
   border: 0;
-  border-radius: 54px;
+  clip-path: inset(0 round 54px);
   background: Canvas;
 }
 .bezel::after {
@@ -47,7 +47,7 @@
   border-radius: 48px;
 }
 .bezel[data-compact='true'] iframe {
-  border-radius: 2px;
+  clip-path: none;
 }
 .bezel[data-compact='true']::after {
   top: 30px;

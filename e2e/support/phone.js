@@ -3,6 +3,7 @@ const path = require('node:path');
 const { expect } = require('@playwright/test');
 const { ROOT_DIRECTORY } = require('../../dev/stack/paths');
 
+const START_TIMEOUT_MS = 150_000;
 const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 /** `proxy.a.b(...args)` calls `window.<root>.a.b(...args)` in `page`. */
@@ -33,7 +34,7 @@ function createPhone(page) {
         window.preview &&
         window.preview.services.session.store.getState().status !== 'starting',
       null,
-      { timeout: 150_000 },
+      { timeout: START_TIMEOUT_MS },
     );
   }
 
@@ -71,9 +72,12 @@ function createPhone(page) {
         ...fields,
       }),
 
-    /** Reloads the page, which the app sees as a kill and a launch. */
-    async relaunch() {
-      await page.reload();
+    /** Kills the app, runs the optional `whileClosed`, and launches the app. */
+    async relaunch(whileClosed) {
+      const url = page.url();
+      await page.goto('about:blank');
+      await whileClosed?.();
+      await page.goto(url, { timeout: START_TIMEOUT_MS });
       await waitForStart();
     },
 
@@ -118,4 +122,4 @@ function createPhone(page) {
   };
 }
 
-module.exports = { createPhone };
+module.exports = { START_TIMEOUT_MS, createPhone };
