@@ -72,6 +72,19 @@ export function createFakeApi({ clock, plan = 'free' }) {
   handlers.set('GET /health', () => ({}));
   handlers.set('POST /stats', () => ({ status: 204 }));
   handlers.set('GET /account', ({ account }) => ({ data: account }));
+  handlers.set('GET /sync/status', () => ({ data: { blobCount: 0 } }));
+  handlers.set('GET /devices', ({ account }) => ({
+    data: {
+      devices: [
+        {
+          id: account.id,
+          name: 'iPhone 16',
+          linkedAt: new Date(clock.now()).toISOString(),
+          isCurrent: true,
+        },
+      ],
+    },
+  }));
   handlers.set('DELETE /account', () => ({ status: 204 }));
   handlers.set('GET /account/email', () => ({
     data: { isAvailable: false, address: null, pendingAddress: null },

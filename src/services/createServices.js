@@ -16,6 +16,8 @@ import { createEntries } from './entries/entries';
 import { createEntryWriter } from './entries/entryWriter';
 import { createJournals } from './journals/journals';
 import { createLock } from './lock/lock';
+import { createLinkInvitation } from './link/linkInvitation';
+import { createLinkJoining } from './link/linkJoining';
 import { createConnectivity } from './network/connectivity';
 import { createAudioStore } from './recording/audioStore';
 import { createCaptures } from './recording/captures';
@@ -32,6 +34,9 @@ import { createSummaries } from './summaries/summaries';
 import { createSummarizer } from './summaries/summarizer';
 import { createSummaryPlanner } from './summaries/summaryPlanner';
 import { createSummarySources } from './summaries/summarySources';
+import { createLiveUpdates } from './sync/liveUpdates';
+import { createSync } from './sync/sync';
+import { createSyncNotices } from './sync/syncNotices';
 import { createTranscriber } from './transcription/transcriber';
 import { createTranscriptionQueue } from './transcription/transcriptionQueue';
 
@@ -89,6 +94,12 @@ export function createServices({ database: databaseAdapter, ...adapters }) {
   services.lock = createLock(services);
   services.stats = createStats(services);
 
+  services.liveUpdates = createLiveUpdates(services);
+  services.sync = createSync(services);
+  services.syncNotices = createSyncNotices(services);
+  services.linkInvitation = createLinkInvitation(services);
+  services.linkJoining = createLinkJoining(services);
+
   services.session = createSession({
     ...services,
     workers: [
@@ -99,6 +110,10 @@ export function createServices({ database: databaseAdapter, ...adapters }) {
       services.captures,
       { stop: services.recording.reset },
       services.transcriptions,
+      services.linkInvitation,
+      services.linkJoining,
+      services.sync,
+      services.liveUpdates,
       services.summarizer,
       services.search,
       services.stats,

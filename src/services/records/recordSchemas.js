@@ -6,6 +6,7 @@ const baseSchema = z.looseObject({
   recordType: z.enum(['journal', 'entry', 'summary']),
   version: z.int().positive(),
   updatedAt: z.int(),
+  writerVersions: z.record(z.string(), z.int()).default({}),
 });
 
 const tombstoneSchema = baseSchema.extend({ deletedAt: z.int() });

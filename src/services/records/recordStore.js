@@ -1,18 +1,22 @@
 import { AppError } from '../../utils/AppError';
+import { getMetadata } from '../database/metadata';
 import { createPreviewCipher } from './previews';
 import { isTombstone, parseRecord } from './recordSchemas';
+import { getRowHistory, mergeWriterVersions } from './writerVersions';
 
 const UPSERT_SQL = `
   INSERT INTO records (id, record_type, key_id, version, updated_at, is_deleted,
-    journal_id, local_date, created_at, level, has_text, nonce, preview, ciphertext)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+    journal_id, local_date, created_at, level, has_text, nonce, preview, ciphertext,
+    writer_versions)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     key_id = excluded.key_id, version = excluded.version,
     updated_at = excluded.updated_at, is_deleted = excluded.is_deleted,
     journal_id = excluded.journal_id, local_date = excluded.local_date,
     created_at = excluded.created_at, level = excluded.level,
     has_text = excluded.has_text, nonce = excluded.nonce,
-    preview = excluded.preview, ciphertext = excluded.ciphertext`;
+    preview = excluded.preview, ciphertext = excluded.ciphertext,
+    writer_versions = excluded.writer_versions`;
 
 /**
  * @typedef {object} Envelope A record in encrypted form.
@@ -75,6 +79,9 @@ export function createRecordStore({
     }
   }
 
+  const isReadable = row =>
+    (row.preview ? decryptPreview(row) : decryptRow(row)) !== null;
+
   /** Null for an absent or deleted record. Throws for an unreadable one. */
   async function getRecord(executor, id) {
     const row = await getRecordRow(executor, id);
@@ -106,6 +113,7 @@ export function createRecordStore({
       envelope.nonce,
       hasBody ? previewCipher.encryptPreview(record, envelope) : null,
       envelope.ciphertext,
+      JSON.stringify(record.writerVersions),
     ]);
     transaction.markChanged();
   }
@@ -119,17 +127,27 @@ export function createRecordStore({
     return record;
   }
 
-  /** Stores a local change as the next version, also over a tombstone. */
-  async function saveRecord(transaction, fields) {
+  /**
+   * Stores a local change as the next version, also over a tombstone. Sync
+   * passes `mergedRecord`, another device's version that this one replaces too.
+   */
+  async function saveRecord(transaction, fields, mergedRecord) {
     const [row] = await transaction.query(
-      'SELECT version FROM records WHERE id = ?',
+      'SELECT version, writer_versions FROM records WHERE id = ?',
       [fields.id],
     );
+    const ancestors = [getRowHistory(row), mergedRecord].filter(Boolean);
+    const version = Math.max(...ancestors.map(item => item.version)) + 1;
+    const writerId = await getMetadata(transaction, 'writerId');
     return storeRecord(transaction, {
       deletedAt: null,
       ...fields,
-      version: (row?.version ?? 0) + 1,
+      version,
       updatedAt: clock.now(),
+      writerVersions: mergeWriterVersions(
+        ...ancestors.map(item => item.writerVersions),
+        { [writerId]: version },
+      ),
     });
   }
 
@@ -144,8 +162,7 @@ export function createRecordStore({
     if (!row || row.is_deleted) {
       return;
     }
-    const isReadable = row.preview ? decryptPreview(row) : decryptRow(row);
-    if (isReadable) {
+    if (isReadable(row)) {
       const recordType = row.record_type;
       await saveRecord(transaction, { id, recordType, deletedAt: clock.now() });
     } else {
@@ -158,6 +175,7 @@ export function createRecordStore({
     decryptEnvelope,
     decryptRow,
     decryptPreview,
+    isReadable,
     getRecord,
     storeEnvelope,
     storeRecord,
