@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAdapters } from '../context/ServicesContext';
+import { createTimer } from '../utils/createTimer';
 
 const MINUTE_MS = 60_000;
 
@@ -9,14 +10,21 @@ export function useNow() {
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    const updateNow = () => setNow(clock.now());
-    const timer = clock.setTimeout(updateNow, MINUTE_MS - (now % MINUTE_MS));
+    const timer = createTimer(clock);
+    function scheduleUpdate() {
+      timer.schedule(updateNow, MINUTE_MS - (clock.now() % MINUTE_MS));
+    }
+    function updateNow() {
+      setNow(clock.now());
+      scheduleUpdate();
+    }
+    scheduleUpdate();
     const unsubscribe = appState.subscribe(updateNow);
     return () => {
-      clock.clearTimeout(timer);
+      timer.cancel();
       unsubscribe();
     };
-  }, [appState, clock, now]);
+  }, [appState, clock]);
 
   return now;
 }

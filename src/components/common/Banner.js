@@ -27,7 +27,9 @@ export function Banner({
       role="alert"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
-      <Icon icon={icon} color={foreground} size={18} />
+      <View style={styles.icon}>
+        <Icon icon={icon} color={foreground} size={18} />
+      </View>
       <View style={styles.content}>
         {title && (
           <Text variant="captionStrong" color={foreground}>
@@ -64,7 +66,7 @@ export function Banner({
   );
 }
 
-const useStyles = createStyleHook(({ radii, spacing }) => ({
+const useStyles = createStyleHook(({ radii, spacing, typography }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -72,6 +74,7 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
     padding: spacing.md,
     borderRadius: radii.button,
   },
+  icon: { height: typography.caption.lineHeight, justifyContent: 'center' },
   content: { flex: 1, gap: 2 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
@@ -79,6 +82,7 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
     justifyContent: 'center',
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
   },
   link: { textDecorationLine: 'underline' },
   dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },

@@ -23,7 +23,7 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const valueText = value && (
+  const valueText = Boolean(value) && (
     <Text
       variant="caption"
       color="textSecondary"

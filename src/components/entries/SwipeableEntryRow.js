@@ -10,6 +10,9 @@ import { createStyleHook } from '../../theme';
 import { IconSquare, Touchable } from '../common';
 import { EntryCard } from './EntryCard';
 
+// The left edge belongs to the swipe-back gesture.
+const SWIPE_AREA = { left: -32 };
+
 /**
  * An entry whose `actions` (from `useEntryActions`) are reached by a swipe, a
  * long press or the VoiceOver rotor.
@@ -20,10 +23,12 @@ export function SwipeableEntryRow({ entry, actions }) {
   const navigation = useNavigation();
   const { showActionSheet } = useOverlay();
   const swipeableRef = useRef(null);
+  const wasDraggedRef = useRef(false);
 
   // The list recycles rows, and an open row must not pass to another entry.
   useEffect(() => {
     swipeableRef.current?.reset();
+    wasDraggedRef.current = false;
   }, [entry.id]);
 
   const rowActions = [
@@ -39,6 +44,13 @@ export function SwipeableEntryRow({ entry, actions }) {
       onPress: () => actions.confirmDeletion(entry),
     },
   ].filter(Boolean);
+
+  // The touch that drags a row must not also open it.
+  function openEntry() {
+    if (!wasDraggedRef.current) {
+      navigation.navigate('EntryDetail', { entryId: entry.id });
+    }
+  }
 
   function renderSwipeActions() {
     return (
@@ -67,14 +79,19 @@ export function SwipeableEntryRow({ entry, actions }) {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      hitSlop={SWIPE_AREA}
+      onSwipeableOpenStartDrag={() => {
+        wasDraggedRef.current = true;
+      }}
+      onSwipeableWillClose={() => {
+        wasDraggedRef.current = false;
+      }}
       renderRightActions={renderSwipeActions}
       childrenContainerStyle={styles.row}
     >
       <EntryCard
         entry={entry}
-        onPress={() =>
-          navigation.navigate('EntryDetail', { entryId: entry.id })
-        }
+        onPress={openEntry}
         onLongPress={() => showActionSheet({ actions: rowActions })}
         accessibilityActions={rowActions.map(({ title }) => ({
           name: title,

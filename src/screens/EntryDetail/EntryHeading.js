@@ -41,5 +41,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
 }));

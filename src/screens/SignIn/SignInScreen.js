@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import {
   AccentTitle,
@@ -23,6 +23,8 @@ import { createStyleHook, useTheme } from '../../theme';
 import { KeyMissingState } from './KeyMissingState';
 
 const FEATURE_ICONS = { speak: Mic, summaries: Sparkles, privacy: Lock };
+
+const MIN_HERO_WIDTH = 375;
 
 const REASON_TONES = {
   signedOut: 'accent',
@@ -71,12 +73,14 @@ function Welcome({ reason }) {
   const { session } = useServices();
   const getErrorText = useErrorText('signIn');
   const signIn = useMutation({ mutationFn: () => session.signIn() });
+  const isNarrow = useWindowDimensions().width < MIN_HERO_WIDTH;
+  const headlineVariant = isNarrow ? 'display' : 'hero';
   const disclaimer = <Footnote isCentered>{t('common:disclaimer')}</Footnote>;
 
   return (
     <Screen
       hasHeader={false}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isNarrow && styles.narrowContent]}
       footerVariant="plain"
       footerStyle={styles.footer}
       footer={
@@ -93,7 +97,7 @@ function Welcome({ reason }) {
         </>
       }
     >
-      <Logo />
+      <Logo size={isNarrow ? 52 : 76} />
       {reason in REASON_TONES && (
         <Banner
           tone={REASON_TONES[reason]}
@@ -102,10 +106,10 @@ function Welcome({ reason }) {
         />
       )}
       <View style={styles.introduction}>
-        <Text role="heading" variant="hero">
-          <AccentTitle t={t} i18nKey="headline" variant="hero" />
+        <Text role="heading" variant={headlineVariant}>
+          <AccentTitle t={t} i18nKey="headline" variant={headlineVariant} />
         </Text>
-        <Text variant="reading" color="textSecondary">
+        <Text variant={isNarrow ? 'body' : 'reading'} color="textSecondary">
           {t('tagline')}
         </Text>
       </View>
@@ -131,6 +135,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     gap: spacing.xl,
     paddingHorizontal: spacing.xl,
   },
+  narrowContent: { gap: spacing.md },
   introduction: { gap: spacing.md },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xl },
 }));
