@@ -2,6 +2,7 @@
 //! exchange. An unknown code, an expired code and another device's code all get `link_expired`.
 
 mod completion;
+mod messages;
 mod routes;
 
 use chrono::{DateTime, TimeDelta, Utc};

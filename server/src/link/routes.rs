@@ -1,23 +1,23 @@
 use axum::{Json, extract::State, http::StatusCode};
 use base64::prelude::{BASE64_STANDARD, BASE64_URL_SAFE_NO_PAD, Engine};
-use chrono::{DateTime, Utc};
-use garde::Validate;
 use sea_orm::{
     ActiveModelTrait, ActiveValue::Set, ColumnTrait, Condition, DbErr, EntityTrait,
     IntoActiveModel, QueryFilter, QuerySelect, TransactionTrait,
 };
-use serde::{Deserialize, Serialize};
-use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::{
-    CODE_LIFETIME, check_device_limit, completion::move_device_to_account, hash_code,
+    CODE_LIFETIME, check_device_limit,
+    completion::move_device_to_account,
+    hash_code,
+    messages::{
+        LinkAnswer, LinkAnswerRequest, LinkCode, LinkKeyRequest, LinkPath, LinkRequest, LinkSession,
+    },
     notify_participants, select_live_session,
 };
 use crate::{
     accounts::{Account, describe_account, lock_account},
     auth::{ProSession, Session},
-    base64_bytes,
     entities::{
         device,
         link_session::{self, Column, LinkState},
@@ -34,30 +34,6 @@ pub fn build_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(answer_link))
         .routes(routes!(send_link_key))
         .routes(routes!(complete_link))
-}
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Path)]
-struct LinkPath {
-    /// The code from `createLink`.
-    code: String,
-}
-
-#[derive(Deserialize, ToSchema, Validate)]
-#[serde(rename_all = "camelCase")]
-struct LinkRequest {
-    #[serde(with = "base64_bytes")]
-    #[schema(value_type = String, format = Byte, min_length = 44, max_length = 44)]
-    #[garde(length(equal = 32))]
-    ephemeral_public_key: Vec<u8>,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct LinkCode {
-    /// 32 random bytes in base64url.
-    code: String,
-    expires_at: DateTime<Utc>,
 }
 
 /// Creates a single-use code that is valid for 5 minutes.
@@ -91,20 +67,6 @@ async fn create_link(
     let expires_at = link.insert(&transaction).await?.expires_at;
     transaction.commit().await?;
     Ok(Json(LinkCode { code, expires_at }))
-}
-
-#[derive(Deserialize, ToSchema, Validate)]
-#[serde(rename_all = "camelCase")]
-struct LinkAnswerRequest {
-    #[serde(with = "base64_bytes")]
-    #[schema(value_type = String, format = Byte, min_length = 44, max_length = 44)]
-    #[garde(length(equal = 32))]
-    ephemeral_public_key: Vec<u8>,
-    /// HMAC-SHA-256 under the secret in the QR code.
-    #[serde(with = "base64_bytes")]
-    #[schema(value_type = String, format = Byte, min_length = 44, max_length = 44)]
-    #[garde(length(equal = 32))]
-    mac: Vec<u8>,
 }
 
 /// Answers a code from the new device, on any plan.
@@ -147,30 +109,6 @@ async fn answer_link(
     notify_participants(&transaction, &link.update(&transaction).await?).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct LinkAnswer {
-    #[schema(format = Byte)]
-    ephemeral_public_key: String,
-    #[schema(format = Byte)]
-    device_public_key: String,
-    device_name: String,
-    #[schema(format = Byte)]
-    mac: String,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct LinkSession {
-    state: LinkState,
-    expires_at: DateTime<Utc>,
-    #[schema(required)]
-    answer: Option<LinkAnswer>,
-    /// Present in the state `key_sent` only.
-    #[schema(required, format = Byte)]
-    encrypted_key: Option<String>,
 }
 
 /// Returns a link session to either of its two devices.
@@ -219,16 +157,6 @@ async fn describe_answer(
         device_name: device.name,
         mac: BASE64_STANDARD.encode(mac),
     }))
-}
-
-#[derive(Deserialize, ToSchema, Validate)]
-#[serde(rename_all = "camelCase")]
-struct LinkKeyRequest {
-    /// The master key, encrypted to the new device. At most 1 KiB.
-    #[serde(with = "base64_bytes")]
-    #[schema(value_type = String, format = Byte, min_length = 4, max_length = 1368)]
-    #[garde(length(min = 1, max = 1024))]
-    encrypted_key: Vec<u8>,
 }
 
 /// Sends the encrypted master key from the device that created the code.

@@ -115,6 +115,16 @@ pub struct BlobWriteResult {
 }
 
 #[derive(Serialize, ToSchema)]
+pub struct BlobBatchResult {
+    /// In the order of the request.
+    pub results: Vec<BlobWriteResult>,
+    /// A cursor past this batch. It is present if the request's `since` left no blob unread.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub cursor: Option<String>,
+}
+
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct BlobPage {
     pub blobs: Vec<Blob>,

@@ -4,6 +4,8 @@
 //! order is commit order and a reader that follows sequences misses nothing.
 
 mod blob;
+mod columns;
+mod conflict;
 mod cursor;
 mod read;
 mod routes;

@@ -6,8 +6,8 @@ use axum::{
 };
 use garde::Validate;
 use sea_orm::{
-    ActiveModelTrait, ActiveValue::Set, ColumnTrait, EntityTrait, IntoActiveModel, QueryFilter,
-    TransactionTrait,
+    ActiveModelTrait, ActiveValue::Set, ColumnTrait, EntityTrait, IntoActiveModel, PaginatorTrait,
+    QueryFilter, TransactionTrait,
 };
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -16,8 +16,8 @@ use uuid::Uuid;
 
 use super::{
     MAX_BATCH_BYTES,
-    blob::{BlobBatchItem, BlobPage, BlobWrite, BlobWriteResult},
-    read::{count_blobs_after, read_page},
+    blob::{BlobBatchItem, BlobBatchResult, BlobPage, BlobWrite},
+    read::{read_page, select_sequences_after},
     write::write_blobs,
 };
 use crate::{
@@ -82,8 +82,11 @@ async fn write_blob(
     ApiPath(id): ApiPath<Uuid>,
     ValidJson(write): ValidJson<BlobWrite>,
 ) -> ApiResult<Json<BlobSequence>> {
-    let mut results = write_blobs(&state, &session, vec![BlobBatchItem { id, write }]).await?;
-    let result = results.pop().context("write_blobs returned no result")?;
+    let mut batch = write_blobs(&state, &session, vec![BlobBatchItem { id, write }], None).await?;
+    let result = batch
+        .results
+        .pop()
+        .context("write_blobs returned no result")?;
     match result.sequence {
         Some(sequence) => Ok(Json(BlobSequence { sequence })),
         None => Err(ApiError::SyncConflict(result.blob.flatten().map(Box::new))),
@@ -96,12 +99,9 @@ struct BlobBatch {
     #[schema(max_items = 500)]
     #[garde(dive)]
     blobs: Vec<BlobBatchItem>,
-}
-
-#[derive(Serialize, ToSchema)]
-struct BlobBatchResult {
-    /// In the order of the request.
-    results: Vec<BlobWriteResult>,
+    /// The device's cursor. If it is invalid, the answer is `cursor_invalid` and nothing is written.
+    #[garde(skip)]
+    since: Option<String>,
 }
 
 /// Writes a batch of blobs, each under the rules of a single write.
@@ -113,8 +113,9 @@ async fn write_blob_batch(
     ProSession(session): ProSession,
     ValidJson(batch): ValidJson<BlobBatch>,
 ) -> ApiResult<Json<BlobBatchResult>> {
-    let results = write_blobs(&state, &session, batch.blobs).await?;
-    Ok(Json(BlobBatchResult { results }))
+    Ok(Json(
+        write_blobs(&state, &session, batch.blobs, batch.since.as_deref()).await?,
+    ))
 }
 
 /// Deletes the server's copy and invalidates every cursor, on any plan.
@@ -156,6 +157,8 @@ async fn get_sync_status(
     State(state): State<AppState>,
     session: Session,
 ) -> ApiResult<Json<SyncStatus>> {
-    let blob_count = count_blobs_after(&state.database, session.account.id, 0).await?;
+    let blob_count = select_sequences_after(session.account.id, 0)
+        .count(&state.database)
+        .await?;
     Ok(Json(SyncStatus { blob_count }))
 }

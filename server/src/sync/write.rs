@@ -1,77 +1,41 @@
-//! Conflict detection and set-based storage of a batch of writes.
+//! The transaction that applies a batch of writes.
 
-use std::collections::{HashMap, HashSet};
+use std::collections::HashSet;
 
-use chrono::{DateTime, SubsecRound, Utc};
+use chrono::SubsecRound;
 use sea_orm::{
-    ActiveEnum, ActiveModelTrait, ActiveValue::Set, ColumnTrait, ConnectionTrait,
-    DatabaseTransaction, DbBackend, DbErr, EntityTrait, FromQueryResult, IntoActiveModel,
-    QueryFilter, Statement, TransactionTrait,
+    ActiveModelTrait, ActiveValue::Set, DatabaseTransaction, IntoActiveModel, TransactionTrait,
 };
-use sha2::{Digest, Sha256};
-use uuid::Uuid;
 
 use super::{
     BLOB_OVERHEAD_BYTES, MAX_ACCOUNT_BYTES, MAX_BATCH_BLOBS, MAX_BATCH_BYTES, MAX_BLOB_BYTES,
-    blob::{BlobBatchItem, BlobWrite, BlobWriteResult, BlobWriteStatus},
+    blob::{BlobBatchItem, BlobBatchResult, BlobWriteResult, BlobWriteStatus},
+    columns::BlobColumns,
+    conflict::{Decision, attach_conflicting_blobs, decide_write, find_stored_blobs},
+    cursor::{issue_cursor, validate_cursor},
+    read::select_sequences_after,
 };
 use crate::{
     accounts::lock_account,
     auth::Session,
-    entities::sync_blob,
+    entities::{account, device},
     error::{ApiError, ApiResult},
     events::{Audience, EventType, publish_event},
     state::AppState,
 };
-
-/// Only a write with the stored nonce can be a repeat, so only then is the ciphertext read.
-const SELECT_STORED: &str = "
-    SELECT stored.id, version, updated_at, deleted, sequence,
-        octet_length(ciphertext) AS ciphertext_bytes,
-        CASE WHEN stored.nonce = incoming.nonce THEN sha256(ciphertext) END AS ciphertext_hash
-    FROM unnest($2::uuid[], $3::bytea[]) AS incoming (id, nonce)
-    CROSS JOIN LATERAL (
-        SELECT * FROM sync_blobs WHERE account_id = $1 AND id = incoming.id LIMIT 1
-    ) AS stored";
-
-const UPSERT_BLOBS: &str = "
-    INSERT INTO sync_blobs
-        (account_id, stored_at, id, record_type, ciphertext, nonce, version, updated_at, deleted, sequence)
-    SELECT $1, $2, * FROM unnest(
-        $3::uuid[], $4::text[], $5::bytea[], $6::bytea[],
-        $7::integer[], $8::timestamptz[], $9::boolean[], $10::bigint[])
-    ON CONFLICT (account_id, id) DO UPDATE SET
-        stored_at = excluded.stored_at, record_type = excluded.record_type,
-        ciphertext = excluded.ciphertext, nonce = excluded.nonce, version = excluded.version,
-        updated_at = excluded.updated_at, deleted = excluded.deleted, sequence = excluded.sequence";
-
-#[derive(FromQueryResult)]
-struct StoredBlob {
-    id: Uuid,
-    version: i32,
-    updated_at: DateTime<Utc>,
-    deleted: bool,
-    sequence: i64,
-    ciphertext_bytes: i32,
-    ciphertext_hash: Option<Vec<u8>>,
-}
-
-enum Decision {
-    Store,
-    Repeat { sequence: i64 },
-    Conflict,
-}
 
 /// Applies the writes in one transaction, and returns one result per write, in order.
 pub async fn write_blobs(
     state: &AppState,
     session: &Session,
     items: Vec<BlobBatchItem>,
-) -> ApiResult<Vec<BlobWriteResult>> {
+    since: Option<&str>,
+) -> ApiResult<BlobBatchResult> {
     validate_batch(&items)?;
     let now = state.now();
     let transaction = state.database.begin().await?;
     let account = lock_account(&transaction, session.account.id).await?;
+    let up_to_date_sequence = check_cursor(&transaction, &account, &session.device, since).await?;
     let stored_blobs = find_stored_blobs(&transaction, account.id, &items).await?;
 
     let mut results = Vec::with_capacity(items.len());
@@ -108,6 +72,19 @@ pub async fn write_blobs(
         });
     }
     attach_conflicting_blobs(&transaction, account.id, &stored_blobs, &mut results).await?;
+    let cursor = match up_to_date_sequence {
+        Some(presented_sequence) => Some(
+            issue_cursor(
+                &transaction,
+                &account,
+                &session.device,
+                presented_sequence,
+                last_sequence,
+            )
+            .await?,
+        ),
+        None => None,
+    };
 
     if last_sequence > account.last_sequence {
         let audience = Audience::OtherDevices {
@@ -122,7 +99,26 @@ pub async fn write_blobs(
         publish_event(&transaction, audience, EventType::Blobs).await?;
     }
     transaction.commit().await?;
-    Ok(results)
+    Ok(BlobBatchResult { results, cursor })
+}
+
+/// Validates `since`, and returns its sequence if the device has read every stored blob. Such a
+/// device can skip past its own writes instead of downloading them.
+async fn check_cursor(
+    transaction: &DatabaseTransaction,
+    account: &account::Model,
+    device: &device::Model,
+    since: Option<&str>,
+) -> ApiResult<Option<i64>> {
+    let Some(since) = since else {
+        return Ok(None);
+    };
+    let sequence = validate_cursor(account, device, since)?;
+    let unread_sequence: Option<i64> = select_sequences_after(account.id, sequence)
+        .into_tuple()
+        .one(transaction)
+        .await?;
+    Ok(unread_sequence.is_none().then_some(sequence))
 }
 
 fn validate_batch(items: &[BlobBatchItem]) -> ApiResult<()> {
@@ -150,149 +146,5 @@ fn validate_batch(items: &[BlobBatchItem]) -> ApiResult<()> {
             item.id
         ))),
         None => Ok(()),
-    }
-}
-
-/// A higher version wins, and a tie goes to the later `updatedAt`. A full tie is accepted only
-/// from a device that has seen the stored blob.
-fn decide_write(
-    write: &BlobWrite,
-    updated_at: DateTime<Utc>,
-    stored: Option<&StoredBlob>,
-) -> Decision {
-    let Some(stored) = stored else {
-        return match write.base_sequence {
-            None | Some(0) => Decision::Store,
-            Some(_) => Decision::Conflict,
-        };
-    };
-    let is_repeat = (write.version, write.deleted) == (stored.version, stored.deleted)
-        && stored
-            .ciphertext_hash
-            .as_ref()
-            .is_some_and(|hash| hash[..] == Sha256::digest(&write.ciphertext)[..]);
-    if is_repeat {
-        return Decision::Repeat {
-            sequence: stored.sequence,
-        };
-    }
-    let ordering = (write.version, updated_at).cmp(&(stored.version, stored.updated_at));
-    let is_accepted = match write.base_sequence {
-        Some(base_sequence) => base_sequence == stored.sequence && ordering.is_ge(),
-        None => ordering.is_gt(),
-    };
-    if is_accepted {
-        Decision::Store
-    } else {
-        Decision::Conflict
-    }
-}
-
-async fn find_stored_blobs(
-    transaction: &DatabaseTransaction,
-    account_id: Uuid,
-    items: &[BlobBatchItem],
-) -> Result<HashMap<Uuid, StoredBlob>, DbErr> {
-    let (ids, nonces): (Vec<_>, Vec<_>) = items
-        .iter()
-        .map(|item| (item.id, item.write.nonce.clone()))
-        .unzip();
-    let values = [account_id.into(), ids.into(), nonces.into()];
-    let statement = Statement::from_sql_and_values(DbBackend::Postgres, SELECT_STORED, values);
-    let blobs = StoredBlob::find_by_statement(statement)
-        .all(transaction)
-        .await?;
-    Ok(blobs.into_iter().map(|blob| (blob.id, blob)).collect())
-}
-
-/// Adds the stored blob to each conflict, up to the size limit of a reply.
-async fn attach_conflicting_blobs(
-    transaction: &DatabaseTransaction,
-    account_id: Uuid,
-    stored_blobs: &HashMap<Uuid, StoredBlob>,
-    results: &mut [BlobWriteResult],
-) -> Result<(), DbErr> {
-    let mut results_by_id = HashMap::new();
-    let mut reply_bytes = 0;
-    for result in results
-        .iter_mut()
-        .filter(|result| result.sequence.is_none())
-    {
-        let Some(stored) = stored_blobs.get(&result.id) else {
-            result.blob = Some(None);
-            continue;
-        };
-        reply_bytes += stored.ciphertext_bytes as usize;
-        if reply_bytes <= MAX_BATCH_BYTES {
-            results_by_id.insert(result.id, result);
-        }
-    }
-    if results_by_id.is_empty() {
-        return Ok(());
-    }
-    let rows = sync_blob::Entity::find()
-        .filter(sync_blob::Column::AccountId.eq(account_id))
-        .filter(sync_blob::Column::Id.eq_any(results_by_id.keys().copied().collect::<Vec<_>>()))
-        .all(transaction)
-        .await?;
-    for row in rows {
-        if let Some(result) = results_by_id.get_mut(&row.id) {
-            result.blob = Some(Some(row.into()));
-        }
-    }
-    Ok(())
-}
-
-/// Rows as one array per column, so that a batch of any size is one prepared statement.
-#[derive(Default)]
-struct BlobColumns {
-    ids: Vec<Uuid>,
-    record_types: Vec<String>,
-    ciphertexts: Vec<Vec<u8>>,
-    nonces: Vec<Vec<u8>>,
-    versions: Vec<i32>,
-    update_times: Vec<DateTime<Utc>>,
-    deleted_flags: Vec<bool>,
-    sequences: Vec<i64>,
-}
-
-impl BlobColumns {
-    fn push_row(&mut self, id: Uuid, write: BlobWrite, updated_at: DateTime<Utc>, sequence: i64) {
-        self.ids.push(id);
-        self.record_types.push(write.record_type.to_value());
-        self.ciphertexts.push(write.ciphertext);
-        self.nonces.push(write.nonce);
-        self.versions.push(write.version);
-        self.update_times.push(updated_at);
-        self.deleted_flags.push(write.deleted);
-        self.sequences.push(sequence);
-    }
-
-    async fn upsert_rows(
-        self,
-        transaction: &DatabaseTransaction,
-        account_id: Uuid,
-        stored_at: DateTime<Utc>,
-    ) -> Result<(), DbErr> {
-        let values = [
-            account_id.into(),
-            stored_at.into(),
-            self.ids.into(),
-            self.record_types.into(),
-            self.ciphertexts.into(),
-            self.nonces.into(),
-            self.versions.into(),
-            self.update_times.into(),
-            self.deleted_flags.into(),
-            self.sequences.into(),
-        ];
-        transaction
-            .execute_raw(Statement::from_sql_and_values(
-                DbBackend::Postgres,
-                UPSERT_BLOBS,
-                values,
-            ))
-            .await?;
-        Ok(())
     }
 }
