@@ -18,7 +18,7 @@ const PAUSE_WINDOWS: usize = 15;
 const MIN_SPEECH_WINDOWS: usize = 5;
 /// Below this level the input was muted, which says nothing about the noise floor.
 const MUTED_LEVEL_DBFS: f32 = -90.0;
-const SPEECH_MARGIN_DB: f32 = 6.0;
+const SPEECH_MARGIN_DB: f32 = 8.0;
 const MIN_SPEECH_THRESHOLD_DBFS: f32 = -62.0;
 const MAX_SPEECH_THRESHOLD_DBFS: f32 = -40.0;
 

@@ -1,7 +1,7 @@
 //! Reads an untrusted audio file as mono samples, one packet at a time.
 
 use std::fs::File;
-use std::io::ErrorKind;
+use std::io::{self, ErrorKind};
 use std::ops::RangeInclusive;
 use std::path::Path;
 
@@ -72,7 +72,7 @@ impl MonoReader {
     }
 
     /// Returns the samples of the next packet, which are empty if it is corrupt, or `None` at the
-    /// end of the file. A file that ends inside a packet ends at the previous one.
+    /// end of the file. An incomplete final packet is dropped.
     pub fn read_packet(&mut self) -> Result<Option<Vec<f32>>, DecodeError> {
         let packet = match self.format.next_packet() {
             Ok(Some(packet)) => packet,
@@ -80,9 +80,7 @@ impl MonoReader {
             Err(Error::IoError(error)) if error.kind() == ErrorKind::UnexpectedEof => {
                 return self.end_stream();
             }
-            Err(Error::IoError(error)) if error.raw_os_error().is_some() => {
-                return Err(error.into());
-            }
+            Err(Error::IoError(error)) if is_storage_failure(&error) => return Err(error.into()),
             Err(_) => return self.skip_corrupt_packet(),
         };
         match self.remaining_bytes.checked_sub(packet.data.len() as u64) {
@@ -124,6 +122,11 @@ impl MonoReader {
             Err(DecodeError::Unreadable)
         }
     }
+}
+
+/// A seek to an out-of-range offset from a corrupt index is also an OS error, `InvalidInput`.
+fn is_storage_failure(error: &io::Error) -> bool {
+    error.raw_os_error().is_some() && error.kind() != ErrorKind::InvalidInput
 }
 
 fn has_bounded_packets(parameters: &AudioCodecParameters) -> bool {

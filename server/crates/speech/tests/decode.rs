@@ -163,7 +163,17 @@ async fn rejects_a_caf_header_that_declares_huge_packets() {
 }
 
 #[tokio::test]
-async fn never_blames_the_server_for_a_corrupt_header() {
+async fn rejects_a_wav_header_that_overflows_the_demuxer() {
+    const CHANNEL_COUNT_OFFSET: usize = 22;
+    const PCM_FORMAT_TAG: [u8; 2] = [1, 0];
+    let mut bytes = generate_wav(0.5);
+    bytes[CHANNEL_COUNT_OFFSET - 2..][..2].copy_from_slice(&PCM_FORMAT_TAG);
+    bytes[CHANNEL_COUNT_OFFSET..][..2].fill(0xFF);
+    assert_unreadable(&bytes).await;
+}
+
+#[tokio::test]
+async fn never_reports_a_corrupt_header_as_an_io_error() {
     let mut rng = StdRng::seed_from_u64(3);
     for fixture in [ADTS_FIXTURE, M4A_FIXTURE, CAF_FIXTURE, &generate_wav(0.5)] {
         for _ in 0..100 {
@@ -190,6 +200,12 @@ async fn finds_no_speech_in_steady_room_noise() {
 #[tokio::test]
 async fn finds_no_speech_in_room_noise_after_a_muted_start() {
     assert_no_speech(&[generate_silence(1.0), generate_noise(4.0, -45.0)].concat()).await;
+}
+
+#[tokio::test]
+async fn finds_no_speech_in_recorded_room_tone() {
+    let samples_before_speech = &read_speech(-14.0)[..SAMPLE_RATE as usize * 2 / 5];
+    assert_no_speech(&samples_before_speech.repeat(12)).await;
 }
 
 #[tokio::test]

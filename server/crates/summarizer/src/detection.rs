@@ -15,7 +15,9 @@ const SAMPLE_CHARACTERS: usize = 160;
 const HAN_CHARACTER_WEIGHT: usize = 3;
 
 const MIN_VERIFIABLE_WORD_COUNT: usize = 12;
-const MIN_STOP_WORD_SHARE: f64 = 0.3;
+const MIN_LATIN_STOP_WORD_SHARE: f64 = 0.3;
+/// Russian and Ukrainian have no articles and often omit pronouns.
+const MIN_CYRILLIC_STOP_WORD_SHARE: f64 = 0.1;
 
 /// The crate's features limit lingua to the supported languages.
 static DETECTOR: LazyLock<LanguageDetector> =
@@ -60,10 +62,15 @@ fn detect_language(sample: &str) -> Option<Language> {
 /// would make a chat engine translate the journal.
 fn is_plausible(language: Language, samples: &[&str]) -> bool {
     let text = samples.join(" ").to_lowercase();
-    if !language.script().has_word_spaces() {
-        let is_kana = |character: &char| matches!(character, '\u{3040}'..='\u{30FF}');
-        return text.chars().filter(is_kana).count() * 10 < text.chars().count();
-    }
+    let min_stop_word_share = match language.script() {
+        Script::Latin => MIN_LATIN_STOP_WORD_SHARE,
+        Script::Cyrillic => MIN_CYRILLIC_STOP_WORD_SHARE,
+        Script::Thai => return true,
+        Script::Han => {
+            let is_kana = |character: &char| matches!(character, '\u{3040}'..='\u{30FF}');
+            return text.chars().filter(is_kana).count() * 10 < text.chars().count();
+        }
+    };
     let lexicon = Lexicon::new(&[language]);
     let words: Vec<&str> = text
         .split(|character: char| !character.is_alphabetic())
@@ -74,7 +81,7 @@ fn is_plausible(language: Language, samples: &[&str]) -> bool {
         .filter(|word| lexicon.is_stop_word(word))
         .count();
     words.len() < MIN_VERIFIABLE_WORD_COUNT
-        || stop_word_count as f64 >= words.len() as f64 * MIN_STOP_WORD_SHARE
+        || stop_word_count as f64 >= words.len() as f64 * min_stop_word_share
 }
 
 fn weigh_character(character: char) -> usize {

@@ -1,4 +1,5 @@
 //! Selects the best sentence of each section of the period, then the best of the remainder.
+//! At each step, a sentence with a recurring theme that is still missing takes precedence.
 
 use std::collections::HashSet;
 
@@ -7,10 +8,16 @@ use super::sentences::Sentence;
 use crate::Level;
 use crate::lexicon::Lexicon;
 
-/// Sentences with fewer terms ("Anyway.") are used only for a source that has no others.
+/// Sentences with fewer terms ("Quiet day.") are used only for a source that has no others.
 const MIN_TERM_COUNT: usize = 2;
 const MIN_SENTENCE_COUNT: usize = 2;
 const SELECTED_SHARE: f32 = 0.35;
+/// Applied to a sentence's score once for each sentence already selected from its section.
+const COVERED_SECTION_FACTOR: f32 = 0.7;
+/// The share of word pairs in common from which two sentences say the same thing.
+const REPEAT_SHARE: f32 = 0.7;
+const PARTIAL_REPEAT_FACTOR: f32 = 0.3;
+const PHRASE_WORD_COUNT: usize = 3;
 
 struct Limits {
     sentence_count: usize,
@@ -32,6 +39,8 @@ fn get_limits(level: Level) -> Limits {
 struct Candidate {
     sentence_index: usize,
     section_index: usize,
+    /// Whether it may contain a spoken sentence that is already selected.
+    is_partial_repeat: bool,
 }
 
 /// Returns at least one of `sentences`, in their original order.
@@ -43,21 +52,29 @@ pub fn select_sentences<'a>(
     let mut scorer = Scorer::new(sentences, lexicon);
     let sources = group_by_source(sentences, &scorer);
     let limits = get_limits(level);
-    let target_count = ((sentences.len() as f32 * SELECTED_SHARE).ceil() as usize)
-        .max(sources.len().max(MIN_SENTENCE_COUNT))
-        .min(limits.sentence_count);
-    let mut candidates = assign_sections(&sources, limits.section_count.min(target_count));
+    // Sources that are already summaries are short, so their number also sets the length.
+    let target_count = ((sentences.len() as f32 * SELECTED_SHARE).round() as usize)
+        .max(sources.len() * 4 / 3)
+        .clamp(MIN_SENTENCE_COUNT, limits.sentence_count);
+    let section_count = sources
+        .len()
+        .max(target_count.div_ceil(2))
+        .min(limits.section_count);
+    let mut candidates = assign_sections(&sources, section_count);
 
     let mut selected_indices = Vec::new();
-    let mut covered_sections = HashSet::new();
+    let mut selected_counts = vec![0; section_count];
     while selected_indices.len() < target_count {
+        // An uncovered section ranks first, then a missing theme, then the score.
         let ranks = candidates.iter().map(|candidate| {
-            let is_uncovered = !covered_sections.contains(&candidate.section_index);
-            (
-                is_uncovered,
-                scorer.score_sentence(candidate.sentence_index),
-                candidate,
-            )
+            let selected_count = selected_counts[candidate.section_index];
+            let mut score = scorer.score_sentence(candidate.sentence_index)
+                * COVERED_SECTION_FACTOR.powi(selected_count);
+            if candidate.is_partial_repeat {
+                score *= PARTIAL_REPEAT_FACTOR;
+            }
+            let has_theme = scorer.has_uncovered_theme(candidate.sentence_index);
+            ((selected_count == 0, has_theme), score, candidate)
         });
         let best =
             ranks.max_by(|left, right| left.0.cmp(&right.0).then(left.1.total_cmp(&right.1)));
@@ -65,9 +82,10 @@ pub fn select_sentences<'a>(
 
         let best_index = best.sentence_index;
         selected_indices.push(best_index);
-        covered_sections.insert(best.section_index);
+        selected_counts[best.section_index] += 1;
         scorer.mark_covered(best_index);
-        candidates.retain(|candidate| !scorer.is_repeat(candidate.sentence_index, best_index));
+        remove_repeats(&mut candidates, sentences, &sentences[best_index]);
+        mark_partial_repeats(&mut candidates, sentences, &sentences[best_index]);
     }
     selected_indices.sort_unstable();
     selected_indices
@@ -76,21 +94,56 @@ pub fn select_sentences<'a>(
         .collect()
 }
 
-/// Returns the indices of the eligible sentences of each source.
+/// Removes `selected` and the candidates that mostly contain it or are mostly contained in it.
+fn remove_repeats(candidates: &mut Vec<Candidate>, sentences: &[Sentence], selected: &Sentence) {
+    let selected_pairs: HashSet<&[String]> = selected.words.windows(2).collect();
+    candidates.retain(|candidate| {
+        let words = &sentences[candidate.sentence_index].words;
+        let pair_count = words.windows(2).len().min(selected_pairs.len());
+        if pair_count < 2 {
+            return *words != selected.words;
+        }
+        let shared_pairs = words
+            .windows(2)
+            .filter(|pair| selected_pairs.contains(pair));
+        (shared_pairs.count() as f32) < pair_count as f32 * REPEAT_SHARE
+    });
+}
+
+/// Two pieces of run-ons that share a phrase may share a whole spoken sentence.
+fn mark_partial_repeats(candidates: &mut [Candidate], sentences: &[Sentence], selected: &Sentence) {
+    if !selected.is_run_on_piece {
+        return;
+    }
+    let phrases: HashSet<&[String]> = selected.words.windows(PHRASE_WORD_COUNT).collect();
+    for candidate in candidates {
+        let sentence = &sentences[candidate.sentence_index];
+        candidate.is_partial_repeat |= sentence.is_run_on_piece
+            && sentence
+                .words
+                .windows(PHRASE_WORD_COUNT)
+                .any(|phrase| phrases.contains(phrase));
+    }
+}
+
+/// Returns the indices of the eligible sentences of each source that has any.
 fn group_by_source(sentences: &[Sentence], scorer: &Scorer) -> Vec<Vec<usize>> {
     let indices: Vec<usize> = (0..sentences.len()).collect();
-    indices
+    filter_by_term_count(&indices, 1, scorer)
         .chunk_by(|left, right| sentences[*left].source_index == sentences[*right].source_index)
-        .map(|source| {
-            let mut eligible = source.to_vec();
-            eligible.retain(|index| scorer.count_terms(*index) >= MIN_TERM_COUNT);
-            if eligible.is_empty() {
-                source.to_vec()
-            } else {
-                eligible
-            }
-        })
+        .map(|source| filter_by_term_count(source, MIN_TERM_COUNT, scorer))
         .collect()
+}
+
+/// Keeps the sentences with at least `min_count` terms, or all of them if none has that many.
+fn filter_by_term_count(indices: &[usize], min_count: usize, scorer: &Scorer) -> Vec<usize> {
+    let mut filtered = indices.to_vec();
+    filtered.retain(|index| scorer.count_terms(*index) >= min_count);
+    if filtered.is_empty() {
+        indices.to_vec()
+    } else {
+        filtered
+    }
 }
 
 /// Divides the period into at most `section_count` consecutive sections.
@@ -110,6 +163,7 @@ fn assign_sections(sources: &[Vec<usize>], section_count: usize) -> Vec<Candidat
             candidates.push(Candidate {
                 sentence_index: *sentence_index,
                 section_index,
+                is_partial_repeat: false,
             });
         }
     }

@@ -19,6 +19,8 @@ pub struct Sentence<'a> {
     pub text: &'a str,
     /// Normalized words.
     pub words: Vec<String>,
+    /// A piece of a run-on may hold several spoken sentences.
+    pub is_run_on_piece: bool,
 }
 
 /// Splits `texts` into sentences, in order. No sentence spans a line break.
@@ -32,7 +34,8 @@ pub fn split_texts<'a>(texts: &'a [String], lexicon: &Lexicon) -> Vec<Sentence<'
             } else {
                 MAX_UNPUNCTUATED_WORD_COUNT
             };
-            let pieces = if words.len() > max_word_count {
+            let is_run_on_piece = words.len() > max_word_count;
+            let pieces = if is_run_on_piece {
                 split_run_on(text, &words, lexicon)
             } else {
                 vec![(text, words.as_slice())]
@@ -41,6 +44,7 @@ pub fn split_texts<'a>(texts: &'a [String], lexicon: &Lexicon) -> Vec<Sentence<'
                 source_index,
                 text,
                 words: words.iter().map(|word| word.normalized.clone()).collect(),
+                is_run_on_piece,
             }));
         }
     }

@@ -18,6 +18,8 @@ use crate::language::{Language, Script};
 struct WordLists {
     /// Words that name no topic in a journal, beyond those of the `stop-words` crate.
     fillers: &'static str,
+    /// Conjunctions and hesitations that a spoken sentence can lose from its start.
+    discourse_markers: &'static str,
     /// Words that usually start a new sentence in speech.
     sentence_openers: &'static str,
     /// Words that often start a clause, such as subject pronouns.
@@ -46,6 +48,7 @@ fn get_word_lists(language: Language) -> &'static WordLists {
 pub struct Lexicon {
     languages: Vec<Language>,
     stop_words: HashSet<&'static str>,
+    discourse_markers: HashSet<&'static str>,
     sentence_openers: HashSet<&'static str>,
     clause_openers: HashSet<&'static str>,
     connectors: HashSet<&'static str>,
@@ -74,6 +77,7 @@ impl Lexicon {
         Self {
             languages: languages.to_vec(),
             stop_words,
+            discourse_markers: merge_lists(|lists| lists.discourse_markers),
             sentence_openers: merge_lists(|lists| lists.sentence_openers),
             clause_openers: merge_lists(|lists| lists.clause_openers),
             connectors: merge_lists(|lists| lists.connectors),
@@ -106,12 +110,18 @@ impl Lexicon {
         self.salient_stems.contains(term)
     }
 
+    pub fn is_discourse_marker(&self, word: &str) -> bool {
+        self.discourse_markers.contains(word)
+    }
+
     pub fn is_sentence_opener(&self, word: &str) -> bool {
         self.sentence_openers.contains(word)
     }
 
     pub fn is_clause_opener(&self, word: &str) -> bool {
         self.clause_openers.contains(strip_clitic(word))
+            || (self.languages.first() == Some(&Language::Spanish)
+                && spanish::is_first_person_preterite(word))
     }
 
     pub fn is_connector(&self, word: &str) -> bool {
