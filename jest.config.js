@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'lucide-react-native',
   '@shopify',
+  '@streamparser',
   '@noble',
   '@formatjs',
   'uuid',
