@@ -1,9 +1,13 @@
+import { CALENDAR_ROUTES } from '../screens/Calendar/routes';
 import { EntryDetailScreen } from '../screens/EntryDetail/EntryDetailScreen';
 import { JournalDetailScreen } from '../screens/JournalDetail/JournalDetailScreen';
 import { JournalEditorScreen } from '../screens/JournalEditor/JournalEditorScreen';
 import { JournalsScreen } from '../screens/Journals/JournalsScreen';
 import { PAYWALL_ROUTES } from '../screens/Paywall/routes';
 import { RecorderScreen } from '../screens/Recorder/RecorderScreen';
+import { SEARCH_ROUTES } from '../screens/Search/routes';
+import { SETTINGS_ROUTES } from '../screens/Settings/routes';
+import { SUMMARY_ROUTES } from '../screens/Summaries/routes';
 import { SHEET_OPTIONS } from './screenOptions';
 
 /** The screens of a signed-in session; the first is the home screen. */
@@ -22,4 +26,8 @@ export const ROUTES = [
     options: { ...SHEET_OPTIONS, presentation: 'fullScreenModal' },
   },
   ...PAYWALL_ROUTES,
+  ...SETTINGS_ROUTES,
+  ...CALENDAR_ROUTES,
+  ...SEARCH_ROUTES,
+  ...SUMMARY_ROUTES,
 ];
