@@ -7,6 +7,7 @@ import { OverlayProvider } from './src/context/OverlayProvider';
 import { ServicesProvider } from './src/context/ServicesProvider';
 import { ThemeProvider } from './src/context/ThemeProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { LockGate } from './src/screens/Lock/LockGate';
 import { createServices } from './src/services/createServices';
 
 /**
@@ -30,11 +31,13 @@ export default function App({ adapters, onServicesCreated }) {
       <SafeAreaProvider>
         <ServicesProvider services={services} adapters={adapters}>
           <ThemeProvider>
-            <ErrorBoundary>
-              <OverlayProvider>
-                <RootNavigator />
-              </OverlayProvider>
-            </ErrorBoundary>
+            <LockGate>
+              <ErrorBoundary>
+                <OverlayProvider>
+                  <RootNavigator />
+                </OverlayProvider>
+              </ErrorBoundary>
+            </LockGate>
           </ThemeProvider>
         </ServicesProvider>
       </SafeAreaProvider>

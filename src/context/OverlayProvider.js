@@ -4,11 +4,14 @@ import { createStore, useStore } from 'zustand';
 import { ActionSheet } from '../components/common/ActionSheet';
 import { ConfirmationDialog } from '../components/common/ConfirmationDialog';
 import { Toast } from '../components/common/Toast';
+import { useIsLocked } from '../hooks/useLock';
 import { OverlayContext } from './OverlayContext';
 import { useServices } from './ServicesContext';
 
+const NO_OVERLAYS = { dialog: null, sheet: null, toast: null };
+
 function createOverlayController() {
-  const store = createStore(() => ({ dialog: null, sheet: null, toast: null }));
+  const store = createStore(() => NO_OVERLAYS);
 
   /** Closes the dialog and the sheet; an open dialog resolves to `isConfirmed`. */
   function closeModals(isConfirmed = false) {
@@ -37,7 +40,9 @@ function createOverlayController() {
 export function OverlayProvider({ children }) {
   const { session } = useServices();
   const [controller] = useState(createOverlayController);
-  const { dialog, sheet, toast } = useStore(controller.store);
+  const overlays = useStore(controller.store);
+  // An overlay mounted after the lock screen would lie above it.
+  const { dialog, sheet, toast } = useIsLocked() ? NO_OVERLAYS : overlays;
 
   // A dialog or sheet refers to a screen that a session change unmounts.
   useEffect(

@@ -4,12 +4,13 @@ import { useServices } from '../context/ServicesContext';
 
 const NO_DATES = [];
 
-export function useEntriesQuery(journalId) {
+/** `range` (`{startDate, endDate}`) is optional. */
+export function useEntriesQuery(journalId, range) {
   const { entries } = useServices();
   return useInfiniteQuery({
-    queryKey: ['local', 'entries', journalId],
+    queryKey: ['local', 'entries', journalId, range],
     queryFn: ({ pageParam }) =>
-      entries.listEntries({ journalId, cursor: pageParam }),
+      entries.listEntries({ journalId, ...range, cursor: pageParam }),
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
     // A refetch decrypts every loaded page: skip it while another screen autosaves on top.

@@ -23,7 +23,7 @@ function createListItems(entries) {
 }
 
 /** `entries`, newest first, under a heading for each day. */
-export function EntryList({ entries, header, onEndReached }) {
+export function EntryList({ entries, header, footer, onEndReached }) {
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -59,6 +59,7 @@ export function EntryList({ entries, header, onEndReached }) {
         )
       }
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

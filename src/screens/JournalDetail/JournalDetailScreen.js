@@ -1,6 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BookX from 'lucide-react-native/icons/book-x';
 import { useTranslation } from 'react-i18next';
+import { CalendarButton } from '../../components/calendar/CalendarButton';
 import {
   EmptyState,
   QueryFallback,
@@ -53,7 +54,14 @@ export function JournalDetailScreen({ route }) {
       isScrollable={!hasEntries}
       footer={isWritable && <JournalToolbar journal={journal} />}
     >
-      <ScreenHeader right={<JournalMenuButton journal={journal} />} />
+      <ScreenHeader
+        right={
+          <>
+            <CalendarButton journal={journal} />
+            <JournalMenuButton journal={journal} />
+          </>
+        }
+      />
       {hasEntries ? (
         <EntryList
           entries={entries}

@@ -7,6 +7,8 @@ import {
   Text,
 } from '../../components/common';
 import { ReadOnlyBanner } from '../../components/journals/ReadOnlyBanner';
+import { SummariesButton } from '../../components/summaries/SummariesButton';
+import { SummaryOffer } from '../../components/summaries/SummaryOffer';
 import { createStyleHook } from '../../theme';
 
 /** The name, entry count and notices above a journal's entries. */
@@ -28,9 +30,11 @@ export function JournalOverview({ journal }) {
             </Text>
           </View>
         </View>
+        <SummariesButton journal={journal} />
       </View>
       {journal.isReadOnly && <ReadOnlyBanner />}
       {journal.isUnreadable && <Banner message={t('unreadable.message')} />}
+      <SummaryOffer journal={journal} />
     </View>
   );
 }

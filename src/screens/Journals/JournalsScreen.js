@@ -2,6 +2,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OnThisDayCard } from '../../components/calendar/OnThisDayCard';
+import { StreakNote } from '../../components/calendar/StreakNote';
 import {
   EmptyState,
   Logo,
@@ -14,7 +16,10 @@ import {
 import { CaptureCard } from '../../components/journals/CaptureCard';
 import { Greeting } from '../../components/journals/Greeting';
 import { JournalGrid } from '../../components/journals/JournalGrid';
+import { SearchButton } from '../../components/search/SearchButton';
+import { SettingsButton } from '../../components/settings/SettingsButton';
 import { useJournalsQuery } from '../../hooks/useJournals';
+import { useReminderTap } from '../../hooks/useReminderTap';
 import { createStyleHook } from '../../theme';
 
 export function JournalsScreen({ navigation }) {
@@ -22,6 +27,7 @@ export function JournalsScreen({ navigation }) {
   const { t } = useTranslation('journals');
   const journalsQuery = useJournalsQuery();
   const journals = journalsQuery.data;
+  useReminderTap();
 
   return (
     <Screen>
@@ -31,6 +37,12 @@ export function JournalsScreen({ navigation }) {
             <Logo size={28} />
             <Text variant="barTitle">{t('common:appName')}</Text>
           </View>
+        }
+        right={
+          <>
+            <SearchButton />
+            <SettingsButton />
+          </>
         }
       />
       <OfflineBanner message={t('offline')} />
@@ -50,13 +62,16 @@ export function JournalsScreen({ navigation }) {
       )}
       {journals?.length > 0 && (
         <>
-          <CaptureCard />
+          <CaptureCard>
+            <StreakNote />
+          </CaptureCard>
           <View style={styles.gridHeader}>
             <Text role="heading" variant="title">
               {t('title')}
             </Text>
           </View>
           <JournalGrid journals={journals} />
+          <OnThisDayCard />
         </>
       )}
     </Screen>

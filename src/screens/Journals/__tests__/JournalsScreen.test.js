@@ -77,3 +77,14 @@ test('opens a journal while offline', async () => {
 
   expect(await screen.findByText('No entries yet.')).toBeOnTheScreen();
 });
+
+test('opens the Paywall from New journal at the limit', async () => {
+  await renderApp({ prepare: createJournal });
+  await screen.findByText('Upgrade for more');
+
+  await pressButton('New journal');
+
+  expect(
+    await screen.findByRole('button', { name: 'Restore' }),
+  ).toBeOnTheScreen();
+});
