@@ -22,24 +22,32 @@ function useClockText(clock) {
 }
 
 /** What iOS draws above an app: status bar, home bar and share sheet. */
-export function SystemOverlay({ clock, model }) {
-  const clockText = useClockText(clock);
+export function SystemOverlay({ services, model }) {
+  const clockText = useClockText(services.clock);
+  const appearance = useStore(
+    services.settings.store,
+    state => state.appearance,
+  );
   const isOnline = useStore(conditionsStore, state => state.isOnline);
   const sharedFile = useStore(systemStore, state => state.sharedFile);
   const NetworkIcon = isOnline ? Wifi : Plane;
   const hasHomeBar = model.bottomInset > 0;
 
   return (
-    <>
+    <div
+      style={{
+        colorScheme: appearance === 'system' ? 'light dark' : appearance,
+      }}
+    >
       {sharedFile && <ShareSheet {...sharedFile} />}
       <div className="status-bar" data-compact={!hasHomeBar} aria-hidden>
         <div className="status-bar-time" data-text={clockText} />
         <div className="status-bar-icons">
-          <NetworkIcon color="white" size={18} strokeWidth={2.5} />
-          <BatteryFull color="white" size={24} />
+          <NetworkIcon color="currentColor" size={18} strokeWidth={2.5} />
+          <BatteryFull color="currentColor" size={24} />
         </div>
       </div>
       {hasHomeBar && <div className="home-bar" />}
-    </>
+    </div>
   );
 }

@@ -31,15 +31,14 @@ export async function startPhone({ language, model, textScale }) {
   const { serverUrl } = (await axios.get('/preview/config')).data;
   const adapters = await createAdapters({ serverUrl, language, model });
 
-  function exposeControls(services) {
-    window.preview = createControls({ adapters, services });
-    window.frameElement?.dispatchEvent(new Event('phoneready'));
-  }
-
-  registerRootComponent(() => (
-    <App adapters={adapters} onServicesCreated={exposeControls} />
-  ));
-  createRoot(document.getElementById('system-root')).render(
-    <SystemOverlay clock={adapters.clock} model={model} />,
+  const services = await new Promise(resolve =>
+    registerRootComponent(() => (
+      <App adapters={adapters} onServicesCreated={resolve} />
+    )),
   );
+  createRoot(document.getElementById('system-root')).render(
+    <SystemOverlay services={services} model={model} />,
+  );
+  window.preview = createControls({ adapters, services });
+  window.frameElement?.dispatchEvent(new Event('phoneready'));
 }

@@ -27,12 +27,11 @@
   padding: var(--top-inset) 0 var(--bottom-inset) !important;
 }
 
-/* White in difference mode is dark on a light screen and light on a dark one. */
 .status-bar,
 .home-bar {
   position: fixed;
   z-index: 100001;
-  mix-blend-mode: difference;
+  color: light-dark(#0f172a, white);
   pointer-events: none;
 }
 .status-bar {
@@ -42,7 +41,6 @@
   align-items: center;
   justify-content: space-between;
   padding: 0 32px 0 48px;
-  color: white;
   font: 17px Inter-SemiBold;
 }
 .status-bar[data-compact='true'] {
@@ -63,7 +61,7 @@
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: white;
+  background: currentcolor;
 }
 
 .share-backdrop {
@@ -73,7 +71,6 @@
   display: flex;
   align-items: flex-end;
   background: rgb(0 0 0 / 40%);
-  color-scheme: light dark;
 }
 .share-sheet {
   flex: 1;

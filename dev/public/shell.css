@@ -17,19 +17,30 @@
 }
 
 .bezel {
+  --edge: 12px;
+  --radius: 66px;
   position: relative;
-  padding: 12px;
-  border-radius: 66px;
+  padding: var(--edge);
+  border-radius: var(--radius);
   background: #0b0d10;
   box-shadow:
     0 0 0 2px #5b6573,
     0 24px 60px rgb(15 23 42 / 35%);
+  overflow: hidden;
 }
 .bezel iframe {
   display: block;
   border: 0;
-  clip-path: inset(0 round 54px);
-  background: Canvas;
+}
+.bezel::before {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  border: solid #0b0d10;
+  border-width: var(--edge);
+  border-radius: var(--radius);
+  pointer-events: none;
 }
 .bezel::after {
   content: '';
@@ -43,11 +54,11 @@
   pointer-events: none;
 }
 .bezel[data-compact='true'] {
-  padding: 64px 14px;
-  border-radius: 48px;
+  --edge: 64px 14px;
+  --radius: 48px;
 }
-.bezel[data-compact='true'] iframe {
-  clip-path: none;
+.bezel[data-compact='true']::before {
+  display: none;
 }
 .bezel[data-compact='true']::after {
   top: 30px;

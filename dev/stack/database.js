@@ -1,13 +1,11 @@
 const { randomBytes } = require('node:crypto');
-const os = require('node:os');
 const { Client, escapeIdentifier } = require('pg');
 
 /** The address of the development database; tests use the same PostgreSQL. */
 function getDatabaseUrl() {
-  const userName = encodeURIComponent(os.userInfo().username);
   return (
     process.env.DATABASE_URL ??
-    `postgres://${userName}@127.0.0.1:5432/hushleaf_dev`
+    'postgres://postgres@127.0.0.1:5432/hushleaf_dev'
   );
 }
 
