@@ -57,7 +57,11 @@ export function OverlayProvider({ children }) {
 
   return (
     <OverlayContext value={controller}>
-      <View aria-hidden={Boolean(dialog || sheet)} style={styles.content}>
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(dialog || sheet)}
+        style={styles.content}
+      >
         {children}
       </View>
       {sheet && (

@@ -4,10 +4,8 @@ import { JournalDetailScreen } from '../screens/JournalDetail/JournalDetailScree
 import { JournalEditorScreen } from '../screens/JournalEditor/JournalEditorScreen';
 import { JournalsScreen } from '../screens/Journals/JournalsScreen';
 import { PAYWALL_ROUTES } from '../screens/Paywall/routes';
-import { PAYWALL_ROUTES } from '../screens/Paywall/routes';
 import { RecorderScreen } from '../screens/Recorder/RecorderScreen';
 import { SEARCH_ROUTES } from '../screens/Search/routes';
-import { SETTINGS_ROUTES } from '../screens/Settings/routes';
 import { SETTINGS_ROUTES } from '../screens/Settings/routes';
 import { SUMMARY_ROUTES } from '../screens/Summaries/routes';
 import { SHEET_OPTIONS } from './screenOptions';
@@ -32,6 +30,4 @@ export const ROUTES = [
   ...CALENDAR_ROUTES,
   ...SEARCH_ROUTES,
   ...SUMMARY_ROUTES,
-  ...PAYWALL_ROUTES,
-  ...SETTINGS_ROUTES,
 ];
