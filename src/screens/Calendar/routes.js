@@ -1,0 +1,5 @@
+import { CalendarScreen } from './CalendarScreen';
+
+export const CALENDAR_ROUTES = [
+  { name: 'Calendar', component: CalendarScreen },
+];

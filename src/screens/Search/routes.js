@@ -1,0 +1,3 @@
+import { SearchScreen } from './SearchScreen';
+
+export const SEARCH_ROUTES = [{ name: 'Search', component: SearchScreen }];

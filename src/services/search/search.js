@@ -1,0 +1,83 @@
+import { AppError } from '../../utils/AppError';
+import { createTimeSlice } from '../../utils/createTimeSlice';
+import { containsAllTerms, parseTerms } from './matching';
+
+/** Searches entries and summaries. Decrypted text is held only in memory. */
+export function createSearch({ searchBlocks, appState }) {
+  /** By month: its `revision`, and a promise of each block loaded so far. */
+  const loadedMonths = new Map();
+
+  /** Searches share the promise, so a keystroke does not restart a rebuild. */
+  function getBlock(address, cursor, timeSlice) {
+    const { month, revision, index } = address;
+    if (loadedMonths.get(month)?.revision !== revision) {
+      loadedMonths.set(month, { revision, blocks: [] });
+    }
+    const { blocks } = loadedMonths.get(month);
+    blocks[index] ??= searchBlocks
+      .loadBlock(address, cursor, timeSlice)
+      .catch(error => {
+        loadedMonths.delete(month);
+        throw error;
+      });
+    return blocks[index];
+  }
+
+  /** Calls `onDocuments` for every block, newest first. */
+  async function scanBlocks(signal, onDocuments) {
+    const timeSlice = createTimeSlice();
+    for (const { month, revision } of await searchBlocks.listMonths()) {
+      let index = 0;
+      let cursor = null;
+      do {
+        const block = await getBlock(
+          { month, revision, index },
+          cursor,
+          timeSlice,
+        );
+        await timeSlice.yieldIfExpired();
+        if (signal?.aborted) {
+          throw new AppError('cancelled', 'The search was cancelled');
+        }
+        onDocuments(block.documents);
+        cursor = block.nextCursor;
+        index += 1;
+      } while (cursor);
+    }
+  }
+
+  /**
+   * Resolves to `{terms, matches}`, newest first. `onProgress` receives the
+   * same shape whenever more matches are found.
+   */
+  async function findMatches({ query, journalId, signal, onProgress }) {
+    const terms = parseTerms(query);
+    let matches = [];
+    if (terms.length === 0) {
+      return { terms, matches };
+    }
+    await scanBlocks(signal, documents => {
+      const newMatches = documents.filter(
+        document =>
+          (!journalId || document.journalId === journalId) &&
+          containsAllTerms(document.foldedBody, terms),
+      );
+      if (newMatches.length > 0) {
+        matches = matches.concat(newMatches);
+        onProgress?.({ terms, matches });
+      }
+    });
+    return { terms, matches };
+  }
+
+  const releaseMemory = () => loadedMonths.clear();
+
+  appState.subscribe(state => state === 'background' && releaseMemory());
+
+  return {
+    findMatches,
+    /** Loads every block ahead of the first query. */
+    preloadBlocks: signal => scanBlocks(signal, () => {}),
+    stop: releaseMemory,
+  };
+}
