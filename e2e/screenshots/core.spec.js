@@ -93,6 +93,7 @@ captureInVariants(
     await capture('journals-at-limit', t('journals:limitReached'));
 
     await phone.controls.writeSampleData();
+    await expect(phone.getButton(/^Dreams, [1-9]/)).toBeVisible();
     await capture('journals', 'Dreams');
     await phone.tapButton(/^Work, /);
     await capture('journal', /\d:\d\d · \d:\d\d|M · \d:\d\d/);

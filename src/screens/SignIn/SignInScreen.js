@@ -82,7 +82,7 @@ function Welcome({ reason }) {
       hasHeader={false}
       contentStyle={[styles.content, isNarrow && styles.narrowContent]}
       footerVariant="plain"
-      footerStyle={styles.footer}
+      footerStyle={!isNarrow && styles.footer}
       footer={
         <>
           {signIn.isError && (
@@ -117,7 +117,7 @@ function Welcome({ reason }) {
         {Object.entries(FEATURE_ICONS).map(([name, icon]) => (
           <ListRow
             key={name}
-            leading={<IconSquare icon={icon} size={46} />}
+            leading={<IconSquare icon={icon} size={isNarrow ? 34 : 46} />}
             title={t(`features.${name}.title`)}
             subtitle={t(`features.${name}.message`)}
           />
@@ -135,7 +135,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     gap: spacing.xl,
     paddingHorizontal: spacing.xl,
   },
-  narrowContent: { gap: spacing.md },
+  narrowContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
   introduction: { gap: spacing.md },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xl },
 }));
