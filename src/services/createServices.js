@@ -5,20 +5,25 @@ import { createAccount } from './account/account';
 import { createCredentials } from './auth/credentials';
 import { createLocalData } from './auth/localData';
 import { createSession } from './auth/session';
+import { createBackup } from './backup/backup';
+import { createRestore } from './backup/restore';
 import { createCalendar } from './calendar/calendar';
 import { createBulkCipher } from './crypto/bulkCipher';
 import { createFileCipher } from './crypto/fileCipher';
 import { createKeyring } from './crypto/keyring';
 import { createRecordCipher } from './crypto/recordCipher';
 import { createDatabase } from './database/database';
+import { createDayOneExport } from './dayOne/dayOneExport';
+import { createDayOneImport } from './dayOne/dayOneImport';
 import { createDrafts } from './entries/drafts';
 import { createEntries } from './entries/entries';
 import { createEntryWriter } from './entries/entryWriter';
 import { createJournals } from './journals/journals';
-import { createLock } from './lock/lock';
 import { createLinkInvitation } from './link/linkInvitation';
 import { createLinkJoining } from './link/linkJoining';
+import { createLock } from './lock/lock';
 import { createConnectivity } from './network/connectivity';
+import { createPdfExport } from './pdf/pdfExport';
 import { createAudioStore } from './recording/audioStore';
 import { createCaptures } from './recording/captures';
 import { createPlayback } from './recording/playback';
@@ -39,6 +44,7 @@ import { createSync } from './sync/sync';
 import { createSyncNotices } from './sync/syncNotices';
 import { createTranscriber } from './transcription/transcriber';
 import { createTranscriptionQueue } from './transcription/transcriptionQueue';
+import { createTransferFiles } from './transfer/transferFiles';
 
 /**
  * Builds every service in dependency order. Each factory picks what it needs
@@ -100,6 +106,16 @@ export function createServices({ database: databaseAdapter, ...adapters }) {
   services.linkInvitation = createLinkInvitation(services);
   services.linkJoining = createLinkJoining(services);
 
+  services.transferFiles = createTransferFiles(services);
+  services.pdfExport = createPdfExport(services);
+  services.backup = createBackup(services);
+  services.restore = createRestore({
+    ...services,
+    eraseDevice: () => services.session.eraseDevice(),
+  });
+  services.dayOneImport = createDayOneImport(services);
+  services.dayOneExport = createDayOneExport(services);
+
   services.session = createSession({
     ...services,
     workers: [
@@ -117,6 +133,7 @@ export function createServices({ database: databaseAdapter, ...adapters }) {
       services.summarizer,
       services.search,
       services.stats,
+      services.restore,
     ],
   });
 

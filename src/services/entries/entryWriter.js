@@ -35,17 +35,22 @@ export function createEntryWriter({ recordStore, keyring, crypto, clock }) {
     return recordStore.saveRecord(transaction, { ...entry, body });
   }
 
-  /** Keeps a replaced text. Every device derives the same id, so it appears once. */
+  /**
+   * Keeps a replaced text. Every device derives the same id, so it appears once.
+   * Resolves to false if the copy exists already.
+   */
   async function saveConflictCopy(transaction, entry) {
     const id = keyring.deriveId('conflict', entry.id, entry.body);
     const row = await getRecordRow(transaction, id);
-    if (!row || row.is_deleted) {
+    const isAbsent = !row || Boolean(row.is_deleted);
+    if (isAbsent) {
       await recordStore.saveRecord(transaction, {
         ...entry,
         id,
         conflictOf: entry.id,
       });
     }
+    return isAbsent;
   }
 
   return { buildEntry, saveEntry, saveConflictCopy };
