@@ -1,59 +1,11 @@
-const { createInstance } = require('i18next');
-const { LANGUAGES } = require('../../src/constants/languages');
-const { expect, test } = require('../fixtures');
+const { expect } = require('../fixtures');
+const {
+  LANGUAGE_VARIANTS,
+  VARIANTS,
+  createVariantCapturer,
+} = require('../support/screenshots');
 
-const NAMESPACES = [
-  'common',
-  'errors',
-  'signIn',
-  'journals',
-  'entries',
-  'recorder',
-];
-
-/** Every state is captured in these. */
-const VARIANTS = {
-  light: {},
-  dark: { colorScheme: 'dark' },
-  narrow: { width: 320 },
-  'large-text': { width: 375, textScale: 2 },
-};
-
-/** The main screens are captured in these too. */
-const LANGUAGE_VARIANTS = Object.fromEntries(
-  LANGUAGES.filter(language => language !== 'en').map(language => [
-    language,
-    { language, width: 375 },
-  ]),
-);
-
-function createTranslator(language = 'en') {
-  const namespaces = NAMESPACES.map(name => [
-    name,
-    require(`../../src/locales/${language}/${name}.json`),
-  ]);
-  const i18n = createInstance();
-  i18n.init({
-    lng: language,
-    initAsync: false,
-    resources: { [language]: Object.fromEntries(namespaces) },
-  });
-  return i18n.t;
-}
-
-/** Declares a test per variant. `capture(name, text)` waits for `text` first. */
-function captureInVariants(title, variants, runSteps) {
-  for (const [variant, options] of Object.entries(variants)) {
-    test(`${title} (${variant})`, async ({ openPhone }) => {
-      const phone = await openPhone(options);
-      async function capture(name, text) {
-        await expect(phone.getText(text).first()).toBeVisible();
-        await phone.captureScreen(`core/${variant}/${name}`);
-      }
-      await runSteps({ phone, capture, t: createTranslator(options.language) });
-    });
-  }
-}
+const captureInVariants = createVariantCapturer('core');
 
 async function openNewJournal(phone, plan) {
   await phone.signIn({ plan });

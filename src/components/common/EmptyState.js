@@ -1,7 +1,15 @@
 import { View } from 'react-native';
-import { TONES, applyAlpha, createStyleHook, useTheme } from '../../theme';
+import { applyAlpha, createStyleHook, useTheme } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
+
+const GRAPHIC_COLORS = {
+  accent: 'accent',
+  success: 'success',
+  warning: 'warningGraphic',
+  danger: 'danger',
+  neutral: 'textSecondary',
+};
 
 /**
  * A centered explanation of an empty, blocked or finished screen. `tintColor`
@@ -19,7 +27,7 @@ export function EmptyState({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = tintColor ?? colors[TONES[tone].foreground];
+  const color = tintColor ?? colors[GRAPHIC_COLORS[tone]];
   return (
     <View style={styles.container}>
       <View

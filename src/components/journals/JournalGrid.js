@@ -53,7 +53,7 @@ function JournalTile({ journal }) {
           {name}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {details.join(' · ')}
+          {details.join('\n')}
         </Text>
       </View>
     </Card>

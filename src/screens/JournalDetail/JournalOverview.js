@@ -11,10 +11,14 @@ import { SummariesButton } from '../../components/summaries/SummariesButton';
 import { SummaryOffer } from '../../components/summaries/SummaryOffer';
 import { createStyleHook } from '../../theme';
 
+/** A longer name takes the smaller heading. */
+const MAX_DISPLAY_LENGTH = 16;
+
 /** The name, entry count and notices above a journal's entries. */
 export function JournalOverview({ journal }) {
   const styles = useStyles();
   const { t } = useTranslation('journals');
+  const name = journal.isUnreadable ? t('unreadable.name') : journal.name;
   return (
     <View style={styles.overview}>
       <OfflineBanner message={t('offline')} />
@@ -22,8 +26,11 @@ export function JournalOverview({ journal }) {
         <View style={styles.identity}>
           <JournalIcon journal={journal} size={52} />
           <View style={styles.texts}>
-            <Text role="heading" variant="display">
-              {journal.isUnreadable ? t('unreadable.name') : journal.name}
+            <Text
+              role="heading"
+              variant={name.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display'}
+            >
+              {name}
             </Text>
             <Text variant="caption" color="textSecondary">
               {t('common:entryCount', { count: journal.entryCount })}

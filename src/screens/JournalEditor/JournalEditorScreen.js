@@ -22,8 +22,14 @@ export function JournalEditorScreen({ route }) {
   const { t } = useTranslation('journals');
   const journal = useJournal(route.params?.journalId);
   const confirmJournalDeletion = useJournalDeletion();
-  const { fields, nameError, isSaving, updateFields, submitForm } =
-    useJournalForm(journal);
+  const {
+    fields,
+    nameError,
+    nameInputRef,
+    isSaving,
+    updateFields,
+    submitForm,
+  } = useJournalForm(journal);
 
   return (
     <Screen>
@@ -38,6 +44,7 @@ export function JournalEditorScreen({ route }) {
         }
       />
       <TextField
+        ref={nameInputRef}
         label={t('editor.name')}
         placeholder={t('editor.namePlaceholder')}
         variant="heading"

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JOURNAL_COLORS, JOURNAL_ICONS } from '../../constants/journalStyles';
 import { useOverlay } from '../../context/OverlayContext';
@@ -22,6 +22,7 @@ export function useJournalForm(journal) {
   const { haptics } = useAdapters();
   const { confirmAction } = useOverlay();
   const getErrorText = useErrorText();
+  const nameInputRef = useRef(null);
   const [changes, setChanges] = useState({});
   const [isSubmitted, setIsSubmitted] = useState(false);
 
@@ -72,12 +73,15 @@ export function useJournalForm(journal) {
     setIsSubmitted(true);
     if (validation.success) {
       save.mutate(validation.data);
+    } else {
+      nameInputRef.current.focus();
     }
   }
 
   return {
     fields,
     nameError: getNameError(),
+    nameInputRef,
     isSaving: save.isPending || save.isSuccess,
     updateFields: values => setChanges(current => ({ ...current, ...values })),
     submitForm,
