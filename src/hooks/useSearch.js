@@ -44,6 +44,8 @@ export function useSearchQuery(query, journalId) {
     placeholderData: keepPreviousData,
     // Comparing thousands of matches would take longer than finding them.
     structuralSharing: false,
+    // Partial results must not pass for complete ones when the user returns.
+    staleTime: 0,
     gcTime: 0,
   });
 }

@@ -6,9 +6,17 @@ import { useOverlay } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { getPeriodKey } from '../services/summaries/periods';
 import { getSummaryQuota } from '../services/summaries/summarizer';
-import { useAccount } from './useAppStores';
+import { useAccount, useIsOnline } from './useAppStores';
 import { useErrorText } from './useErrorText';
 import { useNow } from './useNow';
+
+/** The error that a request would meet, known without sending any text. */
+function getRefusalCode(isOnline, quota) {
+  if (!isOnline) {
+    return 'offline';
+  }
+  return quota?.remainingCount === 0 ? 'quota_exceeded' : null;
+}
 
 /**
  * Generates summaries in one journal. `onGenerated(summary)` runs only if the
@@ -24,6 +32,7 @@ export function useSummaryGeneration(journalId, { onGenerated } = {}) {
   const account = useAccount();
   const now = useNow();
   const quota = account && getSummaryQuota(account, now);
+  const refusalCode = getRefusalCode(useIsOnline(), quota);
 
   const openPaywall = () =>
     navigation.navigate('Paywall', { reason: 'summaryQuota' });
@@ -49,12 +58,13 @@ export function useSummaryGeneration(journalId, { onGenerated } = {}) {
 
   return {
     quota,
+    refusalCode,
     openPaywall,
     isGenerating: period => getPeriodKey(journalId, period) in pendingRuns,
-    /** Takes `{period, sourceType?}`. Sends no text that the quota would refuse. */
+    /** Takes `{period, sourceType?}`. */
     generateSummary: request =>
-      quota.remainingCount > 0
-        ? mutation.mutate(request)
-        : reportError({ code: 'quota_exceeded' }),
+      refusalCode
+        ? reportError({ code: refusalCode })
+        : mutation.mutate(request),
   };
 }

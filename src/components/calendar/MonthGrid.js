@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
-import { MIN_TOUCH_SIZE, createStyleHook } from '../../theme';
+import { MIN_TOUCH_SIZE, applyAlpha, createStyleHook } from '../../theme';
 import { getWeekRange, listLocalDates } from '../../utils/localDate';
 import { Text, Touchable } from '../common';
 
@@ -117,7 +117,7 @@ function DayCell(props) {
       aria-selected={isSelected}
       isDisabled={props.isDisabled}
       onPress={() => onSelect(date)}
-      style={styles.cell}
+      style={[styles.cell, styles.button]}
     >
       {circle}
     </Touchable>
@@ -174,10 +174,11 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => {
       borderWidth: 1,
       borderColor: colors.surface,
     },
-    band: { borderColor: colors.accent },
+    band: { borderColor: applyAlpha(colors.accent, 0.6) },
     column: { flex: 1 },
-    cell: { ...centered, flex: 1, minHeight: MIN_TOUCH_SIZE },
-    circle: { ...centered, ...createDisc(36) },
+    cell: { ...centered, flex: 1 },
+    button: { minHeight: MIN_TOUCH_SIZE },
+    circle: { ...centered, ...createDisc(35) },
     active: { backgroundColor: colors.accentTint },
     today: { borderWidth: 1.5, borderColor: colors.accentStrong },
     selected: { backgroundColor: colors.accentStrong },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import { usePeriodText } from '../../hooks/usePeriodText';
 import { useSummaryGeneration } from '../../hooks/useSummaryGeneration';
 import { createStyleHook, useTheme } from '../../theme';
@@ -17,7 +17,12 @@ export function PeriodPills({ journalId, periods, onGenerated }) {
   });
 
   return (
-    <View style={styles.pills}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.pills}
+    >
       {periods.map(period => {
         const isBusy = isGenerating(period);
         const label = getPeriodText(period);
@@ -25,6 +30,7 @@ export function PeriodPills({ journalId, periods, onGenerated }) {
           <PillButton
             key={`${period.level}/${period.startDate}`}
             label={label}
+            lineCount={1}
             aria-label={t('summarizePeriod', { period: label })}
             aria-busy={isBusy}
             icon={isBusy ? undefined : LEVEL_ICONS[period.level]}
@@ -35,10 +41,12 @@ export function PeriodPills({ journalId, periods, onGenerated }) {
           />
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  // Reaches the edges of the enclosing card.
+  scroller: { marginHorizontal: -spacing.lg },
+  pills: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -9,7 +9,7 @@ import { useJournal } from '../../hooks/useJournals';
 import { usePeriodText } from '../../hooks/usePeriodText';
 import { createExcerpt } from '../../services/search/excerpt';
 import { getPeriod } from '../../services/summaries/periods';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 
 /** An entry or summary that matches `terms`, with the matches highlighted. */
 export const SearchResultCard = memo(function SearchResultCard({
@@ -17,6 +17,7 @@ export const SearchResultCard = memo(function SearchResultCard({
   terms,
 }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const { t } = useTranslation('summaries');
   const navigation = useNavigation();
   const journal = useJournal(match.journalId);
@@ -56,7 +57,7 @@ export const SearchResultCard = memo(function SearchResultCard({
           />
         )}
       </View>
-      <Text numberOfLines={3}>
+      <Text numberOfLines={isLargeText ? 5 : 3}>
         {createExcerpt(match, terms).map(({ text, isMatch }, index) =>
           isMatch ? (
             <Text

@@ -53,7 +53,8 @@ function SearchMessage({ searchQuery, query, journalId, onChangeJournal }) {
   if (searchQuery.isError) {
     return <QueryFallback query={searchQuery} />;
   }
-  if (searchQuery.isFetching) {
+  // After a finished search the cache is warm, and a spinner would only flicker.
+  if (searchQuery.isFetching && !searchQuery.data?.terms.length) {
     return <LoadingState message={t('searching')} />;
   }
   return (

@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '../../components/common';
-import { useIsOnline } from '../../hooks/useAppStores';
 import { useSummaryGeneration } from '../../hooks/useSummaryGeneration';
+import { listPlanNotices } from './listPlanNotices';
 
 /** The remaining quota, or the reason that Generate is off, above the button. */
 export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
   const { t } = useTranslation('summaries');
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const generation = useSummaryGeneration(journalId, {
     onGenerated: ({ id }) =>
       navigation.replace('SummaryDetail', { summaryId: id }),
   });
-  const { quota } = generation;
+  const { quota, refusalCode } = generation;
   const { period } = plan;
   if (!quota) {
     return null;
@@ -31,7 +30,7 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
         button: { isDisabled: true },
       };
     }
-    if (quota.remainingCount === 0) {
+    if (refusalCode === 'quota_exceeded') {
       const button = quota.canUpgrade
         ? { label: t('form.upgrade'), onPress: generation.openPaywall }
         : { isDisabled: true };
@@ -42,11 +41,13 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
         remaining: quota.remainingCount,
         count: quota.limit,
       }),
-      button: { isDisabled: !isOnline },
+      button: { isDisabled: refusalCode === 'offline' },
+      // The full notice may be scrolled out of view.
+      notice: listPlanNotices(t, plan, sourceType)[0],
     };
   }
 
-  const { status, button } = getState();
+  const { status, button, notice } = getState();
   return (
     <>
       <Text
@@ -55,6 +56,12 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
         color="textSecondary"
         align="center"
       >
+        {notice && (
+          <Text
+            variant="captionStrong"
+            color="warning"
+          >{`${notice.title} · `}</Text>
+        )}
         {status}
       </Text>
       <Button

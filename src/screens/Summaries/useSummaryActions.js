@@ -24,10 +24,9 @@ export function useSummaryActions(summary, journal) {
   });
 
   async function regenerateSummary() {
-    const isQuotaUsed = generation.quota.remainingCount === 0;
-    // With no quota nothing is replaced, so the refusal comes without a question.
+    // A refused request replaces nothing, so it needs no question.
     const shouldProceed =
-      isQuotaUsed ||
+      generation.refusalCode !== null ||
       (await confirmAction({
         icon: RefreshCw,
         title: t('regeneration.title'),
@@ -35,8 +34,11 @@ export function useSummaryActions(summary, journal) {
         confirmLabel: t('regeneration.confirm'),
       }));
     if (shouldProceed) {
-      const { period, sourceType } = summary;
-      generation.generateSummary({ period, sourceType });
+      const { period, sources, sourceType } = summary;
+      // A week whose daily summaries are all deleted falls back to its entries.
+      generation.generateSummary(
+        sources.length > 0 ? { period, sourceType } : { period },
+      );
     }
   }
 

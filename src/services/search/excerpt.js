@@ -5,6 +5,7 @@ const CHUNK = /[^]{1,64}\p{M}*/gu;
 const CHUNKS_BEFORE_MATCH = 1;
 const CHUNKS_FROM_MATCH = 4;
 const GRAPHEMES_BEFORE_MATCH = 28;
+const MIN_OMITTED_GRAPHEMES = 10;
 const EXCERPT_GRAPHEMES = 170;
 const ELLIPSIS = { text: '…', isMatch: false };
 
@@ -55,7 +56,7 @@ function markGraphemes(text, terms) {
 function findStartIndex(graphemes) {
   const matchIndex = graphemes.findIndex(grapheme => grapheme.isMatch);
   const earliestIndex = matchIndex - GRAPHEMES_BEFORE_MATCH;
-  if (earliestIndex <= 0) {
+  if (earliestIndex < MIN_OMITTED_GRAPHEMES) {
     return 0;
   }
   const spaceOffset = graphemes

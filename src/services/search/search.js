@@ -2,6 +2,12 @@ import { AppError } from '../../utils/AppError';
 import { createTimeSlice } from '../../utils/createTimeSlice';
 import { containsAllTerms, parseTerms } from './matching';
 
+function throwIfAborted(signal) {
+  if (signal?.aborted) {
+    throw new AppError('cancelled', 'The search was cancelled');
+  }
+}
+
 /** Searches entries and summaries. Decrypted text is held only in memory. */
 export function createSearch({ searchBlocks, appState }) {
   /** By month: its `revision`, and a promise of each block loaded so far. */
@@ -30,15 +36,14 @@ export function createSearch({ searchBlocks, appState }) {
       let index = 0;
       let cursor = null;
       do {
+        throwIfAborted(signal);
         const block = await getBlock(
           { month, revision, index },
           cursor,
           timeSlice,
         );
         await timeSlice.yieldIfExpired();
-        if (signal?.aborted) {
-          throw new AppError('cancelled', 'The search was cancelled');
-        }
+        throwIfAborted(signal);
         onDocuments(block.documents);
         cursor = block.nextCursor;
         index += 1;
