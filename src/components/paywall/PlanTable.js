@@ -130,7 +130,7 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   column: { width: COLUMN_WIDTH, borderRadius: radii.button },
   selected: { backgroundColor: colors.accentTint },
   row: {
-    minHeight: 48,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -79,13 +79,7 @@ function UsageMeter({ label, used, limit }) {
           {t(isUnlimited ? 'plan.unlimited' : 'plan.usage', { used, limit })}
         </Text>
       </View>
-      {!isUnlimited && (
-        <ProgressBar
-          label={label}
-          progress={used / limit}
-          color={isExhausted ? 'warning' : 'accent'}
-        />
-      )}
+      {!isUnlimited && <ProgressBar label={label} progress={used / limit} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
+import { createStyleHook } from '../../theme';
 import { COLOR_SCHEMES } from '../../theme/colors';
 
 const WIDTH = 84;
@@ -7,8 +8,9 @@ const HEIGHT = 124;
 
 /** A miniature of the home screen. `system` is half light and half dark. */
 export function ThemePreview({ appearance }) {
+  const styles = useStyles();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.frame}>
       <Miniature colorScheme={appearance === 'dark' ? 'dark' : 'light'} />
       {appearance === 'system' && (
         <View style={styles.rightHalf}>
@@ -20,6 +22,7 @@ export function ThemePreview({ appearance }) {
 }
 
 function Miniature({ colorScheme }) {
+  const styles = useStyles();
   const colors = COLOR_SCHEMES[colorScheme];
   return (
     <View style={styles.miniature}>
@@ -48,7 +51,15 @@ function Miniature({ colorScheme }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
+  frame: {
+    overflow: 'hidden',
+    marginVertical: spacing.xs,
+    marginRight: spacing.xs,
+    borderRadius: radii.icon,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   miniature: { width: WIDTH, height: HEIGHT },
   rightHalf: {
     position: 'absolute',
@@ -57,4 +68,4 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     overflow: 'hidden',
   },
-});
+}));

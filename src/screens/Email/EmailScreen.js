@@ -1,6 +1,9 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  IconSquare,
   OfflineBanner,
   PageTitle,
   QueryFallback,
@@ -42,6 +45,7 @@ function EmailSteps({ emailSettings: { address, pendingAddress } }) {
   if (codeAddress && !isEditing) {
     return (
       <>
+        <IconSquare icon={MailOpen} size={52} />
         <PageTitle
           variant="heading"
           title={t('code.title')}
@@ -57,6 +61,7 @@ function EmailSteps({ emailSettings: { address, pendingAddress } }) {
   }
   return (
     <>
+      <IconSquare icon={ShieldCheck} size={52} />
       <PageTitle
         variant="heading"
         title={t('headline')}

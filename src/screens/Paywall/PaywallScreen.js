@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   AccentTitle,
   Banner,
@@ -12,7 +13,10 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '../../components/common';
-import { formatLimit } from '../../components/paywall/limitText';
+import {
+  LIMIT_NAMES_BY_REASON,
+  formatReason,
+} from '../../components/paywall/limitText';
 import { PlanLimitList } from '../../components/paywall/PlanLimitList';
 import { PlanTable } from '../../components/paywall/PlanTable';
 import { useAccount, useIsOnline } from '../../hooks/useAppStores';
@@ -21,31 +25,10 @@ import { PLANS, PLAN_NAMES, getChangeKind } from '../../services/billing/plans';
 import { useTheme } from '../../theme';
 import { usePlanChange } from './usePlanChange';
 
-/** The limit behind each value of the route's `reason` parameter. */
-const LIMIT_NAMES_BY_REASON = {
-  journalLimit: 'journalCount',
-  transcriptionQuota: 'transcriptionsPerDay',
-  recordingLength: 'maxRecordingSec',
-  summaryQuota: 'summariesPerDay',
-  sync: 'sync',
-  pdfExport: 'pdfExport',
-};
+/** The width in points that the table needs at the default text size. */
+const MIN_TABLE_WIDTH = 320;
 
 const PLAN_OPTIONS = PLANS.map(value => ({ value, label: PLAN_NAMES[value] }));
-
-function formatReason(t, { plan, limits }, reason) {
-  const limitName = LIMIT_NAMES_BY_REASON[reason];
-  const limit = limits[plan][limitName];
-  const isLimited = limit === false || typeof limit === 'number';
-  if (!isLimited) {
-    return t('reasons.none', { plan: PLAN_NAMES[plan] });
-  }
-  return t(`reasons.${reason}`, {
-    plan: PLAN_NAMES[plan],
-    count: Number(limit),
-    value: formatLimit(t, limits[plan], limitName),
-  });
-}
 
 export function PaywallScreen({ route }) {
   const account = useAccount();
@@ -55,12 +38,14 @@ export function PaywallScreen({ route }) {
 function Paywall({ account, reason }) {
   const { t } = useTranslation('paywall');
   const { isLargeText } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForTable = width / fontScale >= MIN_TABLE_WIDTH;
   const isOnline = useIsOnline();
   const [selectedPlan, setSelectedPlan] = useState('pro');
   const planChange = usePlanChange(account);
   const { isPending, isRestore } = planChange;
   const changeKind = getChangeKind(account.plan, selectedPlan);
-  const buttonLabel = isPending
+  const actionLabel = isPending
     ? t(isRestore ? 'restoring' : 'purchasing')
     : t(`actions.${changeKind}`, { plan: PLAN_NAMES[selectedPlan] });
 
@@ -71,43 +56,26 @@ function Paywall({ account, reason }) {
     }
   }
 
-  const planPicker = (
-    <SegmentedControl
-      label={t('planPicker')}
-      options={PLAN_OPTIONS}
-      value={selectedPlan}
-      onChange={selectPlan}
-      isDisabled={isPending}
-    />
-  );
   const actions = (
     <>
       <OfflineBanner message={t('offline')} />
       {isOnline && <OutcomeBanner planChange={planChange} />}
-      <Button
-        label={buttonLabel}
-        variant={changeKind === 'upgrade' ? 'primary' : 'secondary'}
-        isLoading={isPending}
-        isDisabled={!isPending && (!isOnline || changeKind === 'none')}
-        onPress={() => planChange.changePlan(selectedPlan)}
-      />
+      {changeKind === 'none' && !isPending ? (
+        <Banner tone="success" title={actionLabel} />
+      ) : (
+        <Button
+          label={actionLabel}
+          isLoading={isPending}
+          isDisabled={!isPending && !isOnline}
+          onPress={() => planChange.changePlan(selectedPlan)}
+        />
+      )}
+      <Footnote isCentered>{t('footnote')}</Footnote>
     </>
   );
-  const footnote = <Footnote isCentered>{t('footnote')}</Footnote>;
 
   return (
-    <Screen
-      footerVariant="plain"
-      footer={
-        !isLargeText && (
-          <>
-            {planPicker}
-            {actions}
-            {footnote}
-          </>
-        )
-      }
-    >
+    <Screen footerVariant="plain" footer={!isLargeText && actions}>
       <ScreenHeader
         isFlat
         right={
@@ -122,20 +90,24 @@ function Paywall({ account, reason }) {
         title={<AccentTitle t={t} i18nKey="headline" />}
         subtitle={t('subtitle', { reason: formatReason(t, account, reason) })}
       />
-      {isLargeText ? (
-        <>
-          {planPicker}
-          {actions}
-          <PlanLimitList account={account} plan={selectedPlan} />
-          {footnote}
-        </>
-      ) : (
+      {hasRoomForTable && (
         <PlanTable
           account={account}
           selectedPlan={selectedPlan}
           emphasizedLimitName={LIMIT_NAMES_BY_REASON[reason]}
           onSelectPlan={selectPlan}
         />
+      )}
+      <SegmentedControl
+        label={t('planPicker')}
+        options={PLAN_OPTIONS}
+        value={selectedPlan}
+        onChange={selectPlan}
+        isDisabled={isPending}
+      />
+      {isLargeText && actions}
+      {!hasRoomForTable && (
+        <PlanLimitList account={account} plan={selectedPlan} />
       )}
     </Screen>
   );
