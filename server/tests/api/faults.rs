@@ -1,4 +1,7 @@
-use std::cell::{Cell, RefCell};
+use std::{
+    cell::{Cell, RefCell},
+    time::Duration,
+};
 
 use chrono::{TimeDelta, Utc};
 use futures_util::future::join_all;
@@ -171,6 +174,28 @@ async fn a_connection_dropped_mid_upload_leaves_nothing() {
 
     wait_until(async || app.count_audio_files() == 0).await;
     app.assert_no_trace_of_upload(&phone).await;
+}
+
+#[tokio::test]
+async fn abandoned_writes_leave_no_transaction_open() {
+    let app = TestApp::start_pro().await;
+    let phone = app.sign_in().await;
+
+    // The range of timeouts cuts requests off at different statements.
+    for timeout_us in (0..20_000).step_by(200) {
+        let request = phone
+            .build_request(Method::POST, "/sync/blobs")
+            .json(&json!({"blobs": [create_blob()]}));
+        let _ = request
+            .timeout(Duration::from_micros(timeout_us))
+            .send()
+            .await;
+    }
+
+    let open_transactions =
+        "pg_stat_activity WHERE datname = current_database() AND state = 'idle in transaction'";
+    wait_until(async || app.database.count_rows(open_transactions).await == 0).await;
+    phone.write_blob(&create_blob()).await.expect_success();
 }
 
 #[tokio::test]

@@ -19,10 +19,8 @@ use hushleaf_server::{
 use tempfile::TempDir;
 
 use super::{
-    Client, Phone,
-    database::TestDatabase,
-    engine::MockEngine,
-    process::{ServerProcess, build_command},
+    Client, Phone, ServerProcess, database::TestDatabase, engine::MockEngine,
+    process::build_command,
 };
 
 const DEFAULT_START_TIME: &str = "2025-06-02T12:00:00Z";

@@ -21,6 +21,7 @@ pub use client::{Client, Reply};
 pub use cluster::PostgresCluster;
 pub use engine::{ENGINE_TEXT, EngineMode};
 pub use phone::{Phone, create_blob, create_credentials, create_link_answer, edit_blob};
+pub use process::ServerProcess;
 pub use smtp::SmtpServer;
 pub use socket::EventSocket;
 
