@@ -130,7 +130,7 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   column: { width: COLUMN_WIDTH, borderRadius: radii.button },
   selected: { backgroundColor: colors.accentTint },
   row: {
-    minHeight: 52,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

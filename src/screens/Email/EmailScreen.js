@@ -1,4 +1,3 @@
-import MailOpen from 'lucide-react-native/icons/mail-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +44,6 @@ function EmailSteps({ emailSettings: { address, pendingAddress } }) {
   if (codeAddress && !isEditing) {
     return (
       <>
-        <IconSquare icon={MailOpen} size={52} />
         <PageTitle
           variant="heading"
           title={t('code.title')}
