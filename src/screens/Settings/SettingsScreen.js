@@ -7,6 +7,7 @@ import {
   ScreenHeader,
 } from '../../components/common';
 import { PlanCard } from '../../components/settings/PlanCard';
+import { DataSection } from '../../components/transfer/DataSection';
 import { useServices } from '../../context/ServicesContext';
 import { AccountSection } from './AccountSection';
 import { GeneralSection } from './GeneralSection';
@@ -28,6 +29,7 @@ export function SettingsScreen() {
       <OfflineBanner message={t('offline')} />
       <PlanCard />
       <GeneralSection />
+      <DataSection />
       <PrivacySection />
       <SupportSection />
       <AccountSection />

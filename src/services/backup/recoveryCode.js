@@ -1,0 +1,33 @@
+/** Crockford's Base32, which has no I, L, O or U. */
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const GROUP_PATTERN = /.{5}/g;
+const SEPARATORS = /[^\p{L}\p{N}]/gu;
+
+/** 150 bits. */
+export const CODE_LENGTH = 30;
+
+// What a handwritten code is misread as, or typed as on a Cyrillic keyboard.
+const LOOK_ALIKES = {
+  ...{ O: '0', I: '1', L: '1', U: 'V' },
+  ...{ А: 'A', В: 'B', С: 'C', Е: 'E', Н: 'H', К: 'K', М: 'M' },
+  ...{ О: '0', Р: 'P', Т: 'T', Х: 'X', У: 'Y', І: '1', З: '3' },
+};
+
+export function generateRecoveryCode(crypto) {
+  return Array.from(
+    crypto.generateRandomBytes(CODE_LENGTH),
+    byte => ALPHABET[byte % ALPHABET.length],
+  ).join('');
+}
+
+export const splitRecoveryCode = code => code.match(GROUP_PATTERN);
+
+export const formatRecoveryCode = code => splitRecoveryCode(code).join('-');
+
+/** The code that `text` spells, whatever its case, spacing and look-alikes. */
+export function normalizeRecoveryCode(text) {
+  return Array.from(
+    text.normalize('NFKC').toUpperCase().replace(SEPARATORS, ''),
+    character => LOOK_ALIKES[character] ?? character,
+  ).join('');
+}
