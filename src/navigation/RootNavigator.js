@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { KEY_MISSING_RESTORE_ROUTE } from '../screens/Backup/routes';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useTheme } from '../theme';
 import { ROUTES } from './routes';
@@ -26,11 +27,14 @@ export function RootNavigator() {
         {isSignedIn ? (
           ROUTES.map(route => <Stack.Screen key={route.name} {...route} />)
         ) : (
-          <Stack.Screen
-            name="SignIn"
-            component={SignInScreen}
-            options={{ headerShown: false, animationTypeForReplace: 'pop' }}
-          />
+          <>
+            <Stack.Screen
+              name="SignIn"
+              component={SignInScreen}
+              options={{ headerShown: false, animationTypeForReplace: 'pop' }}
+            />
+            <Stack.Screen {...KEY_MISSING_RESTORE_ROUTE} />
+          </>
         )}
       </Stack.Navigator>
     </NavigationContainer>

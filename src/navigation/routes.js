@@ -1,5 +1,8 @@
+import { BACKUP_ROUTES } from '../screens/Backup/routes';
 import { CALENDAR_ROUTES } from '../screens/Calendar/routes';
 import { EntryDetailScreen } from '../screens/EntryDetail/EntryDetailScreen';
+import { EXPORT_ROUTES } from '../screens/Export/routes';
+import { IMPORT_ROUTES } from '../screens/Import/routes';
 import { JournalDetailScreen } from '../screens/JournalDetail/JournalDetailScreen';
 import { JournalEditorScreen } from '../screens/JournalEditor/JournalEditorScreen';
 import { JournalsScreen } from '../screens/Journals/JournalsScreen';
@@ -30,4 +33,7 @@ export const ROUTES = [
   ...CALENDAR_ROUTES,
   ...SEARCH_ROUTES,
   ...SUMMARY_ROUTES,
+  ...BACKUP_ROUTES,
+  ...EXPORT_ROUTES,
+  ...IMPORT_ROUTES,
 ];

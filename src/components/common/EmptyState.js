@@ -22,6 +22,7 @@ export function EmptyState({
   title,
   message,
   action,
+  alternativeAction,
   secondaryAction,
   children,
 }) {
@@ -55,6 +56,9 @@ export function EmptyState({
       {action && (
         <View style={styles.actions}>
           <Button {...action} />
+          {alternativeAction && (
+            <Button variant="secondary" {...alternativeAction} />
+          )}
           {secondaryAction && <Button variant="plain" {...secondaryAction} />}
         </View>
       )}
@@ -81,7 +85,7 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
   actions: {
     width: '100%',
     maxWidth: 300,
-    gap: spacing.xs,
+    gap: spacing.sm,
     marginTop: spacing.lg,
   },
 }));

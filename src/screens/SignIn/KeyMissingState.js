@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common';
@@ -7,6 +8,7 @@ import { useActionMutation } from '../../hooks/useActionMutation';
 
 export function KeyMissingState() {
   const { t } = useTranslation('signIn');
+  const navigation = useNavigation();
   const { session } = useServices();
   const { confirmAction, showToast } = useOverlay();
   const erasure = useActionMutation({
@@ -39,6 +41,10 @@ export function KeyMissingState() {
       title={t('keyMissing.title')}
       message={t('keyMissing.message')}
       action={{ label: t('common:tryAgain'), onPress: retryStart }}
+      alternativeAction={{
+        label: t('backup:restore.action'),
+        onPress: () => navigation.navigate('KeyMissingRestore'),
+      }}
       secondaryAction={{
         label: t('keyMissing.erase'),
         variant: 'plainDanger',
