@@ -56,6 +56,8 @@ captureInVariants(
     await phone.tapButton(t('search:title'));
     await capture('search-idle', t('search:idle.title'));
     await phone.page.getByRole('textbox').fill('phone');
+    await phone.getText(t('summaries:title.daily')).first().waitFor();
+    await phone.page.getByRole('progressbar').waitFor({ state: 'hidden' });
     await capture('search-results', t('summaries:title.daily'));
     await phone.page.getByRole('textbox').fill('volcano');
     await phone.tapButton('Personal');

@@ -9,7 +9,11 @@ import {
   getPreviousPeriod,
 } from '../../services/summaries/periods';
 import { createStyleHook, useTheme } from '../../theme';
-import { formatLocalDate, parseLocalDate } from '../../utils/localDate';
+import {
+  formatLocalDate,
+  getMonthRange,
+  parseLocalDate,
+} from '../../utils/localDate';
 import { Card, Divider, IconButton, Text } from '../common';
 
 const MIN_DATE = parseLocalDate('1970-01-01');
@@ -24,6 +28,9 @@ export function PeriodCard({ period, date, maxDate, onChangeDate, children }) {
   const { t, i18n } = useTranslation('calendar');
   const { DatePickerView } = useAdapters();
   const getPeriodText = usePeriodText();
+  // A week across two months is too long with its years, and the picker shows one.
+  const isWithinMonth =
+    getMonthRange(period.startDate).endDate >= period.endDate;
   const nextDate = getNextPeriod(period).startDate;
 
   return (
@@ -40,7 +47,7 @@ export function PeriodCard({ period, date, maxDate, onChangeDate, children }) {
           align="center"
           style={styles.title}
         >
-          {getPeriodText(period, { hasYear: true })}
+          {getPeriodText(period, { hasYear: isWithinMonth })}
         </Text>
         <IconButton
           icon={ChevronRight}

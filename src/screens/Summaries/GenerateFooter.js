@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, Text } from '../../components/common';
 import { useSummaryGeneration } from '../../hooks/useSummaryGeneration';
+import { TONES } from '../../theme';
 import { listPlanNotices } from './listPlanNotices';
 
 /** The remaining quota, or the reason that Generate is off, above the button. */
@@ -50,20 +52,20 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
   const { status, button, notice } = getState();
   return (
     <>
-      <Text
-        role="status"
-        variant="caption"
-        color="textSecondary"
-        align="center"
-      >
+      <View role="status">
         {notice && (
           <Text
             variant="captionStrong"
-            color="warning"
-          >{`${notice.title} · `}</Text>
+            color={TONES[notice.tone ?? 'warning'].foreground}
+            align="center"
+          >
+            {notice.title}
+          </Text>
         )}
-        {status}
-      </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {status}
+        </Text>
+      </View>
       <Button
         icon={Sparkles}
         label={t('form.generate')}

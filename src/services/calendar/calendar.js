@@ -42,22 +42,18 @@ export function createCalendar({ database, entries }) {
     return row.day_count;
   }
 
-  /** The first readable entry with text of each of `dates`, newest date first. */
+  /** The first entry with text of each of `dates`, newest date first. */
   async function listFirstEntries(dates) {
+    // With `min`, SQLite takes the other columns from the row that has it.
     const rows = await database.query(
-      `SELECT * FROM records
+      `SELECT *, min(created_at) FROM records
        WHERE record_type = 'entry' AND has_text
          AND local_date IN (SELECT value FROM json_each(?))
-       ORDER BY local_date DESC, created_at, id`,
-      [JSON.stringify(dates)],
+       GROUP BY local_date ORDER BY local_date DESC LIMIT ?`,
+      [JSON.stringify(dates), MAX_MEMORY_COUNT],
     );
     const items = await entries.toListItems(rows);
-    return items
-      .filter(item => !item.isUnreadable)
-      .filter(
-        (item, index, readableItems) =>
-          item.localDate !== readableItems[index - 1]?.localDate,
-      );
+    return items.filter(item => !item.isUnreadable);
   }
 
   /**
@@ -76,7 +72,7 @@ export function createCalendar({ database, entries }) {
     ) {
       dates.push(year + today.slice(4));
     }
-    const items = (await listFirstEntries(dates)).slice(0, MAX_MEMORY_COUNT);
+    const items = await listFirstEntries(dates);
     if (items.length > 0) {
       return items.map(item => ({
         ...item,

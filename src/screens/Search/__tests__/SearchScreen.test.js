@@ -88,3 +88,25 @@ test('searches again after a failure', async () => {
 
   expect(await screen.findByText('1 result')).toBeOnTheScreen();
 });
+
+test('shows the first results while older months are still being searched', async () => {
+  const { typeQuery, journal, services } = await renderSearch();
+  const { loadBlock } = services.searchBlocks;
+  const december = Promise.withResolvers();
+  jest
+    .spyOn(services.searchBlocks, 'loadBlock')
+    .mockImplementation(async (address, ...rest) => {
+      if (address.month === '2026-12') {
+        await december.promise;
+      }
+      return loadBlock(address, ...rest);
+    });
+  await act(() => journal.writeEntry('2026-12-05', 'The frozen river'));
+
+  await typeQuery('river');
+
+  await screen.findByText('1 result');
+  expect(screen.getByLabelText('Searching…')).toBeOnTheScreen();
+  await act(async () => december.resolve());
+  expect(await screen.findByText('2 results')).toBeOnTheScreen();
+});
