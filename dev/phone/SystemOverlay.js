@@ -31,14 +31,11 @@ export function SystemOverlay({ services, model }) {
   const isOnline = useStore(conditionsStore, state => state.isOnline);
   const sharedFile = useStore(systemStore, state => state.sharedFile);
   const NetworkIcon = isOnline ? Wifi : Plane;
+  const colorScheme = appearance === 'system' ? 'light dark' : appearance;
   const hasHomeBar = model.bottomInset > 0;
 
   return (
-    <div
-      style={{
-        colorScheme: appearance === 'system' ? 'light dark' : appearance,
-      }}
-    >
+    <div style={{ colorScheme }}>
       {sharedFile && <ShareSheet {...sharedFile} />}
       <div className="status-bar" data-compact={!hasHomeBar} aria-hidden>
         <div className="status-bar-time" data-text={clockText} />
