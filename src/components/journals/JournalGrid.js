@@ -71,8 +71,10 @@ function NewJournalTile() {
   });
   const isAtLimit = limitQuery.data === false;
 
-  function openEditorOrPaywall() {
-    if (isAtLimit) {
+  async function openEditorOrPaywall() {
+    // The cached answer may still be loading, or predate the last write.
+    const { data: canCreateJournal } = await limitQuery.refetch();
+    if (canCreateJournal === false) {
       navigation.navigate('Paywall', { reason: 'journalLimit' });
     } else {
       navigation.navigate('JournalEditor');
