@@ -13,7 +13,6 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 // The caller validates each blob, so that a malformed one spoils no other.
 const pageSchema = BlobPage.extend({ blobs: z.array(z.unknown()) });
 const batchResultSchema = BlobBatchResult.extend({
-  cursor: z.string().nullish(),
   results: z.array(BlobWriteResult.extend({ blob: z.unknown().optional() })),
 });
 

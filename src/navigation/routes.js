@@ -6,6 +6,7 @@ import { IMPORT_ROUTES } from '../screens/Import/routes';
 import { JournalDetailScreen } from '../screens/JournalDetail/JournalDetailScreen';
 import { JournalEditorScreen } from '../screens/JournalEditor/JournalEditorScreen';
 import { JournalsScreen } from '../screens/Journals/JournalsScreen';
+import { LINK_ROUTES } from '../screens/LinkDevice/routes';
 import { PAYWALL_ROUTES } from '../screens/Paywall/routes';
 import { RecorderScreen } from '../screens/Recorder/RecorderScreen';
 import { SEARCH_ROUTES } from '../screens/Search/routes';
@@ -30,6 +31,7 @@ export const ROUTES = [
   },
   ...PAYWALL_ROUTES,
   ...SETTINGS_ROUTES,
+  ...LINK_ROUTES,
   ...CALENDAR_ROUTES,
   ...SEARCH_ROUTES,
   ...SUMMARY_ROUTES,

@@ -8,6 +8,8 @@ import {
 } from '../../components/common';
 import { PlanCard } from '../../components/settings/PlanCard';
 import { DataSection } from '../../components/transfer/DataSection';
+import { RecoveryWarning } from '../../components/sync/RecoveryWarning';
+import { SyncSection } from '../../components/sync/SyncSection';
 import { useServices } from '../../context/ServicesContext';
 import { AccountSection } from './AccountSection';
 import { GeneralSection } from './GeneralSection';
@@ -28,6 +30,8 @@ export function SettingsScreen() {
       <ScreenHeader title={t('title')} />
       <OfflineBanner message={t('offline')} />
       <PlanCard />
+      <SyncSection />
+      <RecoveryWarning />
       <GeneralSection />
       <DataSection />
       <PrivacySection />

@@ -36,9 +36,9 @@ export function createKeyMigration({
       sourceIds.push(await getNewSourceId(transaction, sourceId));
     }
     await recordStore.removeRow(transaction, row.id);
-    // A row with the new id was written after the link, so it is the newer one.
-    if (!(await getRecordRow(transaction, id))) {
-      await recordStore.storeRecord(transaction, { ...summary, id, sourceIds });
+    const otherRow = await getRecordRow(transaction, id);
+    if (!(otherRow?.created_at > summary.createdAt)) {
+      await recordStore.saveRecord(transaction, { ...summary, id, sourceIds });
     }
   }
 

@@ -100,10 +100,12 @@ export function createLinkInvitation(services) {
     store,
     requestRun: runner.requestRun,
 
-    /** Keeps a code that is still valid, such as one from before a restart. */
+    /** Keeps a code that is still valid, and a link that is past its code. */
     showCode: () =>
       runner.runExclusive(async () => {
-        if (!(invitationItem.getValue()?.expiresAt > clock.now())) {
+        const isValid = invitationItem.getValue()?.expiresAt > clock.now();
+        const isUsed = ['keySent', 'linked'].includes(store.getState().status);
+        if (!isValid && !isUsed) {
           await createInvitation().catch(abandon);
         }
       }),

@@ -41,7 +41,6 @@ export function createLinkJoining(services) {
 
   async function abandon(error) {
     await removeItems();
-    sync.resume();
     setStatus('failed', { errorCode: getLinkErrorCode(error) });
   }
 

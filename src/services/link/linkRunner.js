@@ -45,6 +45,7 @@ export function createLinkRunner(
       timer.schedule(task.request, RETRY_DELAY_MS);
       if (FINAL_CODES.includes(error.code)) {
         await abandon(error);
+        task.request();
       } else if (!['offline', 'cancelled'].includes(error.code)) {
         logError('link', error);
       }

@@ -12,7 +12,7 @@ import {
 import { createUploader } from './uploader';
 
 /** Keeps a server that never accepts a record from holding the phone in a loop. */
-const MAX_ROUND_COUNT = 6;
+const MAX_REPEAT_COUNT = 5;
 
 /**
  * The exchange with the server. Its methods must not overlap. Those that
@@ -63,19 +63,24 @@ export function createSyncEngine(services) {
     }
   }
 
+  /** Downloads, uploads and downloads again, until nothing is left to upload. */
   async function exchangeChanges(options) {
-    for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    const sentNonces = new Set();
+    let repeatCount = 0;
+    while (repeatCount <= MAX_REPEAT_COUNT) {
       await downloadChanges(options);
-      if (!(await uploadChanges(options))) {
-        await database.runTransaction(transaction =>
+      const nonces = await uploadChanges(options);
+      if (nonces === null) {
+        return database.runTransaction(transaction =>
           updateCheckpoint(transaction, { lastSyncedAt: clock.now() }),
         );
-        return;
       }
+      repeatCount += Number(nonces.every(nonce => sentNonces.has(nonce)));
+      nonces.forEach(nonce => sentNonces.add(nonce));
     }
     throw new AppError(
       'sync_incomplete',
-      `Records are still pending after roundCount=${MAX_ROUND_COUNT}`,
+      `The same records are pending after repeatCount=${repeatCount}`,
     );
   }
 

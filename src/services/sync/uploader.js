@@ -118,15 +118,18 @@ export function createUploader({
   return {
     /**
      * Sends pending records until none is left or a batch has a conflict.
-     * Resolves to whether there was anything to send.
+     * Resolves to the nonces of the last batch, which identify its versions;
+     * null if nothing was pending.
      */
     async uploadChanges({ signal, onProgress }) {
       const totalCount = await countPendingRecords(database);
       let completedCount = 0;
+      let nonces = null;
       while (completedCount < totalCount) {
         onProgress({ direction: 'upload', completedCount, totalCount });
         const rows = await database.runTransaction(listBatchRows);
         const writes = await prepareWrites(rows);
+        nonces = writes.map(write => write.nonce);
         const isStored =
           writes.length === 0 || (await sendWrites(writes, signal));
         if (rows.length === 0 || !isStored) {
@@ -134,7 +137,7 @@ export function createUploader({
         }
         completedCount += rows.length;
       }
-      return totalCount > 0;
+      return nonces;
     },
   };
 }

@@ -1,0 +1,48 @@
+import BookCopy from 'lucide-react-native/icons/book-copy';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Merge from 'lucide-react-native/icons/merge';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, IconSquare, ListGroup, ListRow } from '../common';
+import { createStyleHook } from '../../theme';
+
+const CONSEQUENCE_ICONS = {
+  hasJournals: BookCopy,
+  hasPaidPlan: CreditCard,
+  hasOtherDevices: Smartphone,
+};
+
+/** Lists what joining the other account means for this one. */
+export function MergeConfirmation({ merge, onConfirm, onCancel }) {
+  const styles = useStyles();
+  const { t } = useTranslation('link');
+  return (
+    <EmptyState
+      icon={Merge}
+      title={t('merge.title')}
+      action={{ label: t('merge.confirm'), onPress: onConfirm }}
+      secondaryAction={{ label: t('common:cancel'), onPress: onCancel }}
+    >
+      <ListGroup style={styles.list}>
+        {Object.entries(CONSEQUENCE_ICONS)
+          .filter(([name]) => merge[name])
+          .map(([name, icon]) => (
+            <ListRow key={name} icon={icon} title={t(`merge.${name}`)} />
+          ))}
+        <ListRow
+          leading={<IconSquare icon={ShieldAlert} tone="warning" />}
+          title={t('merge.warning')}
+        />
+      </ListGroup>
+    </EmptyState>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  list: {
+    alignSelf: 'stretch',
+    marginTop: spacing.sm,
+    marginHorizontal: -spacing.sm,
+  },
+}));
