@@ -4,15 +4,15 @@ import { createTimer } from '../utils/createTimer';
 
 const MINUTE_MS = 60_000;
 
-/** Epoch milliseconds, renewed each minute and when the app returns to the foreground. */
-export function useNow() {
+/** Epoch milliseconds, renewed every `intervalMs` and when the app returns to the foreground. */
+export function useNow(intervalMs = MINUTE_MS) {
   const { appState, clock } = useAdapters();
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
     const timer = createTimer(clock);
     function scheduleUpdate() {
-      timer.schedule(updateNow, MINUTE_MS - (clock.now() % MINUTE_MS));
+      timer.schedule(updateNow, intervalMs - (clock.now() % intervalMs));
     }
     function updateNow() {
       setNow(clock.now());
@@ -24,7 +24,7 @@ export function useNow() {
       timer.cancel();
       unsubscribe();
     };
-  }, [appState, clock]);
+  }, [appState, clock, intervalMs]);
 
   return now;
 }

@@ -18,6 +18,9 @@ import { Greeting } from '../../components/journals/Greeting';
 import { JournalGrid } from '../../components/journals/JournalGrid';
 import { SearchButton } from '../../components/search/SearchButton';
 import { SettingsButton } from '../../components/settings/SettingsButton';
+import { DismissibleRecoveryWarning } from '../../components/sync/RecoveryWarning';
+import { SyncNotices } from '../../components/sync/SyncNotices';
+import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
 import { useJournalsQuery } from '../../hooks/useJournals';
 import { useReminderTap } from '../../hooks/useReminderTap';
 import { createStyleHook } from '../../theme';
@@ -47,6 +50,7 @@ export function JournalsScreen({ navigation }) {
       />
       <OfflineBanner message={t('offline')} />
       <Greeting />
+      <SyncNotices />
       {!journals && <QueryFallback query={journalsQuery} />}
       {journals?.length === 0 && (
         <EmptyState
@@ -69,8 +73,10 @@ export function JournalsScreen({ navigation }) {
             <Text role="heading" variant="title">
               {t('title')}
             </Text>
+            <SyncStatusButton />
           </View>
           <JournalGrid journals={journals} />
+          <DismissibleRecoveryWarning />
           <OnThisDayCard />
         </>
       )}
