@@ -1,11 +1,8 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnThisDayCard } from '../../components/calendar/OnThisDayCard';
 import { StreakNote } from '../../components/calendar/StreakNote';
 import {
-  EmptyState,
   Logo,
   OfflineBanner,
   QueryFallback,
@@ -16,6 +13,7 @@ import {
 import { CaptureCard } from '../../components/journals/CaptureCard';
 import { Greeting } from '../../components/journals/Greeting';
 import { JournalGrid } from '../../components/journals/JournalGrid';
+import { NoJournalsState } from '../../components/journals/NoJournalsState';
 import { SearchButton } from '../../components/search/SearchButton';
 import { SettingsButton } from '../../components/settings/SettingsButton';
 import { DismissibleRecoveryWarning } from '../../components/sync/RecoveryWarning';
@@ -25,7 +23,7 @@ import { useJournalsQuery } from '../../hooks/useJournals';
 import { useReminderTap } from '../../hooks/useReminderTap';
 import { createStyleHook } from '../../theme';
 
-export function JournalsScreen({ navigation }) {
+export function JournalsScreen() {
   const styles = useStyles();
   const { t } = useTranslation('journals');
   const journalsQuery = useJournalsQuery();
@@ -52,18 +50,7 @@ export function JournalsScreen({ navigation }) {
       <Greeting />
       <SyncNotices />
       {!journals && <QueryFallback query={journalsQuery} />}
-      {journals?.length === 0 && (
-        <EmptyState
-          icon={NotebookPen}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{
-            icon: Plus,
-            label: t('newJournal'),
-            onPress: () => navigation.navigate('JournalEditor'),
-          }}
-        />
-      )}
+      {journals?.length === 0 && <NoJournalsState />}
       {journals?.length > 0 && (
         <>
           <CaptureCard>

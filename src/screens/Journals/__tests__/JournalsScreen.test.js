@@ -87,3 +87,14 @@ test('opens the Paywall from New journal at the limit', async () => {
     await screen.findByRole('button', { name: 'Restore' }),
   ).toBeOnTheScreen();
 });
+
+test('offers device linking before the first journal exists', async () => {
+  await renderApp();
+
+  await pressButton('I already keep a journal');
+  await pressButton('Link device');
+
+  expect(
+    await screen.findByRole('radio', { name: 'Scan code' }),
+  ).toBeOnTheScreen();
+});
