@@ -19,6 +19,8 @@ function createJournalParser(fileName) {
   const parser = new JSONParser({
     paths: ['$.entries.*', '$.metadata'],
     keepStack: false,
+    // Unbuffered, the parser drops U+FEFF inside a string, not only at its start.
+    stringBufferSize: 128 * 1024,
   });
   const document = { hasEntries: false, metadata: undefined };
   const entries = [];

@@ -50,7 +50,7 @@ async function readStructure(reader, offset, { signature, length }) {
   return fields;
 }
 
-/** Resolves to the offset and length of the central directory. */
+/** Resolves to the offset, length and member count of the central directory. */
 async function locateDirectory(reader) {
   const tailOffset = Math.max(
     0,
@@ -74,11 +74,16 @@ async function locateDirectory(reader) {
     return {
       offset: tail.getUint32(index + 16),
       length: tail.getUint32(index + 12),
+      memberCount: tail.getUint16(index + 10),
     };
   }
   const endOffset = tail.getUint64(locatorIndex + 8);
   const end = await readStructure(reader, endOffset, ZIP64_END);
-  return { offset: end.getUint64(48), length: end.getUint64(40) };
+  return {
+    offset: end.getUint64(48),
+    length: end.getUint64(40),
+    memberCount: end.getUint64(32),
+  };
 }
 
 /** Replaces each of `values` that overflowed with the next ZIP64 value. */
@@ -103,7 +108,7 @@ function applyZip64Values(values, extraBytes) {
 export async function* iterateZipMembers(reader) {
   const directory = await locateDirectory(reader);
   let offset = directory.offset;
-  while (offset < directory.offset + directory.length) {
+  for (let index = 0; index < directory.memberCount; index++) {
     const header = await readStructure(reader, offset, CENTRAL_HEADER);
     const [nameLength, extraLength, commentLength] = [28, 30, 32].map(
       header.getUint16,
@@ -124,6 +129,11 @@ export async function* iterateZipMembers(reader) {
       compressedSize,
       headerOffset,
     };
+  }
+  if (offset !== directory.offset + directory.length) {
+    throw createDamageError(
+      `The directory does not have memberCount=${directory.memberCount}`,
+    );
   }
 }
 
