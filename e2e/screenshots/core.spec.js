@@ -48,7 +48,7 @@ captureInVariants(
     await expect(phone.getButton(/^Dreams, [1-9]/)).toBeVisible();
     await capture('journals', 'Dreams');
     await phone.tapButton(/^Work, /);
-    await capture('journal', /\d:\d\d · \d:\d\d|M · \d:\d\d/);
+    await capture('journal', t('summaries:offer.title'));
     await phone.page
       .getByRole('button', { name: /· \d:\d\d/ })
       .first()
