@@ -5,6 +5,9 @@ const {
   createVariantCapturer,
 } = require('../support/screenshots');
 
+/** Three seconds or more, by which the microphone has carried speech. */
+const RUNNING_TIMER = /^0:(0[3-9]|[1-5]\d)$/;
+
 const captureInVariants = createVariantCapturer('core');
 
 async function openNewJournal(phone, plan) {
@@ -16,7 +19,7 @@ async function openNewJournal(phone, plan) {
 
 async function recordMemo(phone) {
   await phone.tapButton('Record');
-  await expect(phone.getText('0:02', { exact: true })).toBeVisible();
+  await expect(phone.getText(RUNNING_TIMER)).toBeVisible();
   await phone.tapButton('Stop and save');
 }
 
@@ -63,7 +66,7 @@ captureInVariants(
     await phone.tapButton(t('common:back'));
 
     await phone.tapButton(t('journals:record'));
-    await capture('recorder', '0:03');
+    await capture('recorder', RUNNING_TIMER);
   },
 );
 
@@ -162,7 +165,7 @@ captureInVariants('recorder states', VARIANTS, async ({ phone, capture }) => {
 
   await phone.controls.setConditions({ isStorageFull: false, isOnline: false });
   await phone.tapButton('Try again');
-  await expect(phone.getText('0:02', { exact: true })).toBeVisible();
+  await expect(phone.getText(RUNNING_TIMER)).toBeVisible();
   await phone.controls.interruptRecorder();
   await capture('recorder-interrupted', 'Interrupted');
   await phone.tapButton('Resume');

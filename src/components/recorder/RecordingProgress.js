@@ -17,7 +17,7 @@ const COUNTDOWN_SEC = 10;
 const CHIPS = {
   starting: { icon: Loader, tone: 'neutral' },
   recording: { icon: CircleDot, tone: 'danger' },
-  ending: { icon: Timer, tone: 'warning' },
+  ending: { icon: Timer, tone: 'danger' },
   paused: { icon: Pause, tone: 'neutral' },
   interrupted: { icon: PhoneCall, tone: 'warning' },
   saving: { icon: Loader, tone: 'accent' },
@@ -49,7 +49,7 @@ export function RecordingProgress() {
         <Text
           role="timer"
           variant="timer"
-          color={isEnding ? 'warning' : 'text'}
+          color={isEnding ? 'danger' : 'text'}
           style={styles.digits}
         >
           {formatDuration(durationMs / 1000)}
@@ -62,7 +62,7 @@ export function RecordingProgress() {
       <ProgressBar
         label={t('timeUsed')}
         progress={maxDurationMs > 0 ? durationMs / maxDurationMs : 0}
-        color={isEnding ? 'warning' : 'accent'}
+        color={isEnding ? 'recording' : 'accent'}
         style={styles.bar}
       />
     </View>
