@@ -1,5 +1,5 @@
 const { expect, test } = require('./fixtures');
-const { generateSummary, prepareJournal } = require('./support/summaries');
+const { NOW, generateSummary, prepareJournal } = require('./support/summaries');
 
 const ENTRIES = {
   '2025-08-02': 'Breakfast at the Café Lune.',
@@ -75,4 +75,22 @@ test('leaves no readable text in storage', async ({ openPhone }) => {
     await phone.services.database.query('SELECT month FROM search_blocks'),
   ).toHaveLength(2);
   expect(await phone.controls.dumpStoredText()).not.toMatch(/breakfast/i);
+});
+
+test('draws only the visible part of a long result list', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { journalId } = await prepareJournal(phone, {});
+  const entries = Array.from({ length: 400 }, (_, index) => ({
+    body: `Morning walk number ${index}`,
+    createdAt: NOW - index * 24 * 3600_000,
+  }));
+  await phone.controls.writeEntries(journalId, entries);
+
+  await searchFor(phone, 'morning walk');
+
+  await expect(phone.getText('400 results')).toBeVisible();
+  await expect(getResults(phone).first()).toContainText('number 0');
+  expect(await getResults(phone).count()).toBeLessThan(50);
 });

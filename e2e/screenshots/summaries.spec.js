@@ -142,3 +142,37 @@ captureInVariants('detail states', VARIANTS, async ({ phone, capture }) => {
   await phone.tapButton('Write again');
   await capture('detail-regenerating', 'Writing a new version…');
 });
+
+captureInVariants('source states', VARIANTS, async ({ phone, capture }) => {
+  const { journalId } = await prepareJournal(phone, {
+    '2025-10-28': 'A walk.',
+  });
+  const summary = await generateSummary(
+    phone,
+    journalId,
+    'daily',
+    '2025-10-28',
+  );
+  await generateSummary(phone, journalId, 'weekly', '2025-10-28');
+  await phone.controls.writeEntries(journalId, [
+    { body: 'A swim.', createdAt: '2025-10-28T18:00Z' },
+  ]);
+  await phone.tapButton(/^Work/);
+  await phone.tapButton('Summarize');
+  await chooseOption(phone, 'Weekly');
+  await scrollToCenter(phone, 'Already summarized');
+  await capture('summarize-stale-sources', '1 source is out of date');
+
+  await phone.tapButton('Read it');
+  await capture('detail-stale-source', 'Out of date');
+  await phone.services.database.query(
+    'UPDATE records SET ciphertext = zeroblob(64) WHERE id = ?',
+    [summary.id],
+  );
+  await phone.tapButton(/^Tue, Oct 28/);
+  await capture('detail-unreadable', 'couldn’t be decrypted');
+  await phone.services.summaries.deleteSummary(
+    await phone.services.summaries.getSummary(summary.id),
+  );
+  await capture('detail-deleted', 'This summary was deleted.');
+});

@@ -22,7 +22,7 @@ import { SourcePicker } from './SourcePicker';
 /** Opens on `params.date`, or else on the day of the journal's last entry. */
 export function SummarizeScreen({ route }) {
   const { t } = useTranslation('summaries');
-  const { journalId, level = 'daily', date } = route.params;
+  const { journalId, date } = route.params;
   const today = useToday();
   const lastEntryDateQuery = useLastEntryDateQuery(journalId);
 
@@ -36,7 +36,6 @@ export function SummarizeScreen({ route }) {
       ) : (
         <SummarizeForm
           journalId={journalId}
-          initialLevel={level}
           initialDate={date ?? lastEntryDateQuery.data ?? today}
         />
       )}
@@ -44,9 +43,9 @@ export function SummarizeScreen({ route }) {
   );
 }
 
-function SummarizeForm({ journalId, initialLevel, initialDate }) {
+function SummarizeForm({ journalId, initialDate }) {
   const { t } = useTranslation('summaries');
-  const [level, setLevel] = useState(initialLevel);
+  const [level, setLevel] = useState('daily');
   const [date, setDate] = useState(initialDate);
   const [chosenSourceType, setChosenSourceType] = useState(null);
   const period = getPeriod(level, date);

@@ -140,6 +140,7 @@ export function createSearchBlocks({
         return storedBlock;
       }
       const block = await buildBlock(address.month, cursor, timeSlice);
+      await timeSlice.yieldIfExpired();
       // A full disk makes the next search slower, and must not fail this one.
       await storeBlock(address, block).catch(error =>
         logError('storeSearchBlock', error),
