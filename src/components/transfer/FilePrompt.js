@@ -1,16 +1,7 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createStyleHook } from '../../theme';
-import {
-  Button,
-  Footnote,
-  ListGroup,
-  ListRow,
-  PageTitle,
-  Screen,
-  Text,
-} from '../common';
+import { Button, Footnote, PageTitle, Screen } from '../common';
+import { LinkSteps } from '../link/LinkSteps';
 import { TaskError } from './TaskError';
 
 /** The first screen of a restore or an import. `picker` is from `usePickedFile`. */
@@ -23,7 +14,6 @@ export function FilePrompt({
   picker,
 }) {
   const { t } = useTranslation('transfer');
-  const styles = useStyles();
   return (
     <Screen
       footer={
@@ -37,33 +27,8 @@ export function FilePrompt({
     >
       <TaskError error={picker.error ?? error} />
       <PageTitle title={title} subtitle={subtitle} />
-      <ListGroup>
-        {steps.map((step, index) => (
-          <ListRow
-            key={step}
-            title={step}
-            leading={
-              <View style={styles.number}>
-                <Text variant="cell" color="accentStrong">
-                  {index + 1}
-                </Text>
-              </View>
-            }
-          />
-        ))}
-      </ListGroup>
+      <LinkSteps steps={steps} />
       <Footnote icon={footnote.icon}>{footnote.text}</Footnote>
     </Screen>
   );
 }
-
-const useStyles = createStyleHook(({ colors, radii }) => ({
-  number: {
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.accentTint,
-  },
-}));

@@ -61,6 +61,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingVertical: spacing.xs,

@@ -1,6 +1,5 @@
-import { getRecordRow } from '../records/recordStore';
 import { listPeriodRows } from '../summaries/summaryRows';
-import { getArrivalTime } from '../transfer/recordRows';
+import { getArrivalTime, getLiveRow } from '../transfer/recordRows';
 
 /**
  * True if `record` was written over the content of `ancestor`. Unlike sync's
@@ -30,11 +29,6 @@ export function createBackupMerger({
 }) {
   /** From a summary's id in the backup to its id under this phone's key. */
   const summaryIds = new Map();
-
-  async function getLiveRow(transaction, id) {
-    const row = await getRecordRow(transaction, id);
-    return row?.is_deleted === 0 ? row : null;
-  }
 
   const isSameJournal = (first, second) =>
     ['name', 'icon', 'color'].every(field => first[field] === second[field]);

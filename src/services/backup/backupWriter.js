@@ -1,10 +1,9 @@
 import { encodeJson, encodeUtf8 } from '../../utils/bytes';
 import { getCreationFields } from '../../utils/localDate';
 import { getMemo } from '../recording/memoTable';
-import { getRecordRow } from '../records/recordStore';
 import { LEVELS } from '../summaries/periods';
 import { createFileReader } from '../transfer/fileReader';
-import { iterateDatedRows } from '../transfer/recordRows';
+import { getLiveRow, iterateDatedRows } from '../transfer/recordRows';
 import { encodeFrame } from './backupFrames';
 
 /** The JSON length at which a frame of records is closed. */
@@ -112,10 +111,10 @@ export function createBackupWriter({
       const audioPath = await copyAudio(await getMemo(database, id));
       try {
         const [row, memo] = await database.runTransaction(async transaction => [
-          await getRecordRow(transaction, id),
+          await getLiveRow(transaction, id),
           await getMemo(transaction, id),
         ]);
-        const isWritten = row && !row.is_deleted && (await writeRow(row));
+        const isWritten = row && (await writeRow(row));
         if (isWritten && memo?.hasAudio && audioPath) {
           await writeAudio(memo, audioPath);
         } else if (isWritten && memo?.hasAudio) {

@@ -7,11 +7,8 @@ const SEPARATORS = /[^\p{L}\p{N}]/gu;
 export const CODE_LENGTH = 30;
 
 // What a handwritten code is misread as, or typed as on a Cyrillic keyboard.
-const LOOK_ALIKES = {
-  ...{ O: '0', I: '1', L: '1', U: 'V' },
-  ...{ А: 'A', В: 'B', С: 'C', Е: 'E', Н: 'H', К: 'K', М: 'M' },
-  ...{ О: '0', Р: 'P', Т: 'T', Х: 'X', У: 'Y', І: '1', З: '3' },
-};
+const LOOK_ALIKES = 'OILUАВСЕНКМОРТХУІЗ';
+const INTENDED_CHARACTERS = '011VABCEHKM0PTXY13';
 
 export function generateRecoveryCode(crypto) {
   return Array.from(
@@ -28,6 +25,7 @@ export const formatRecoveryCode = code => splitRecoveryCode(code).join('-');
 export function normalizeRecoveryCode(text) {
   return Array.from(
     text.normalize('NFKC').toUpperCase().replace(SEPARATORS, ''),
-    character => LOOK_ALIKES[character] ?? character,
+    character =>
+      INTENDED_CHARACTERS[LOOK_ALIKES.indexOf(character)] ?? character,
   ).join('');
 }

@@ -8,8 +8,17 @@ const LATEST_TIME = Date.UTC(9999, 0);
 const DATE_OFFSET = /[+-]\d\d:\d\d$/;
 
 const timeSchema = z.int().min(EARLIEST_TIME).max(LATEST_TIME);
-const dateSchema = z.iso
-  .datetime({ offset: true })
+/** RFC 3339 allows a space for the `T`, and ISO 8601 an offset without a colon. */
+const normalizeDate = date =>
+  date
+    .trim()
+    .replace(' ', 'T')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+const dateSchema = z
+  .string()
+  .transform(normalizeDate)
+  .pipe(z.iso.datetime({ offset: true }))
   .refine(date => timeSchema.safeParse(Date.parse(date)).success);
 const ignoreInvalid = schema => schema.optional().catch(undefined);
 const attachmentsSchema = ignoreInvalid(z.array(z.unknown()));

@@ -4,9 +4,10 @@ import { AppError } from '../../utils/AppError';
 import { truncateText } from '../../utils/text';
 import { generateId } from '../crypto/ids';
 import { journalFieldsSchema } from '../journals/journalFieldsSchema';
-import { getArrivalTime } from '../transfer/recordRows';
+import { getArrivalTime, getLiveRow } from '../transfer/recordRows';
 import { createTask } from '../transfer/task';
 import { createEntryConverter } from './entryConverter';
+import { createEntryMatcher } from './entryMatcher';
 import { readJournalJson } from './journalJson';
 import { listJournalSources } from './journalSources';
 
@@ -29,14 +30,6 @@ const COLORS = Object.values(JOURNAL_COLORS);
  * @property {number} byteCount An estimate of the space that the entries need.
  */
 
-async function hasLiveRecord(executor, id) {
-  const rows = await executor.query(
-    'SELECT 1 FROM records WHERE id = ? AND NOT is_deleted',
-    [id],
-  );
-  return rows.length > 0;
-}
-
 /** Day One names each file after its journal; a Hushleaf export also has its look. */
 function getJournalFields({ fileName }, metadata, sourceIndex) {
   const name = fileName
@@ -52,16 +45,16 @@ function getJournalFields({ fileName }, metadata, sourceIndex) {
   );
 }
 
-function countItem(plan, item, isNew) {
+function countItem(plan, item, newEntry) {
   for (const [name, count] of Object.entries(item.attachments)) {
     plan[name] += count;
   }
-  if (isNew) {
+  if (newEntry) {
     plan.newCount += 1;
     plan.unknownZoneCount += Number(!item.hasTimeZone);
     plan.byteCount +=
       STORED_BYTES_PER_ENTRY +
-      STORED_BYTES_PER_CHARACTER * item.entry.body.length;
+      STORED_BYTES_PER_CHARACTER * newEntry.body.length;
   } else {
     plan[item.hasText ? 'existingCount' : 'emptyCount'] += 1;
   }
@@ -70,6 +63,7 @@ function countItem(plan, item, isNew) {
 export function createDayOneImport(dependencies) {
   const { database, recordStore, entryWriter, journals } = dependencies;
   const { transferFiles, files, crypto, clock } = dependencies;
+  const selectNewEntry = createEntryMatcher(dependencies);
 
   /**
    * Resolves to the file's `sources`, and to `readSource(source, onItem)`, which
@@ -98,9 +92,6 @@ export function createDayOneImport(dependencies) {
     return { sources, readSource };
   }
 
-  const isNewEntry = async (executor, { hasText, isRepeat, entry }) =>
-    hasText && !isRepeat && !(await hasLiveRecord(executor, entry.id));
-
   /**
    * Reads and validates the whole of a picked `file`, and changes nothing.
    *
@@ -111,13 +102,19 @@ export function createDayOneImport(dependencies) {
     const localJournals = await journals.listJournals();
     const plan = {
       journals: [],
-      ...{ newCount: 0, existingCount: 0, emptyCount: 0, unknownZoneCount: 0 },
-      ...{ photoCount: 0, audioCount: 0, otherCount: 0, byteCount: 0 },
+      newCount: 0,
+      existingCount: 0,
+      emptyCount: 0,
+      unknownZoneCount: 0,
+      photoCount: 0,
+      audioCount: 0,
+      otherCount: 0,
+      byteCount: 0,
     };
     for (const [sourceIndex, source] of sources.entries()) {
       const previousCount = plan.newCount;
       const { hasEntries, metadata } = await readSource(source, async item =>
-        countItem(plan, item, await isNewEntry(database, item)),
+        countItem(plan, item, await selectNewEntry(database, item)),
       );
       if (hasEntries) {
         const fields = getJournalFields(source, metadata, sourceIndex);
@@ -137,28 +134,30 @@ export function createDayOneImport(dependencies) {
     return plan;
   }
 
-  /** Creates the journal with its first entry, so that none arrives empty. */
+  async function saveJournalIfAbsent(transaction, journal) {
+    if (!(await getLiveRow(transaction, journal.id))) {
+      const createdAt = await getArrivalTime(transaction, clock.now());
+      await recordStore.saveRecord(transaction, { ...journal, createdAt });
+    }
+  }
+
+  /** Creates the journal with its first entries, so that none arrives empty. */
   function saveBatch(items, journal, task) {
     return database.runTransaction(async transaction => {
       let savedCount = 0;
       for (const item of items) {
-        if (await isNewEntry(transaction, item)) {
-          if (
-            savedCount++ === 0 &&
-            !(await hasLiveRecord(transaction, journal.id))
-          ) {
-            const createdAt = await getArrivalTime(transaction, clock.now());
-            await recordStore.saveRecord(transaction, {
-              ...journal,
-              createdAt,
-            });
-          }
+        const entry = await selectNewEntry(transaction, item);
+        if (entry) {
           await entryWriter.saveEntry(transaction, {
-            ...item.entry,
+            ...entry,
             journalId: journal.id,
           });
+          savedCount += 1;
         }
         await task.yieldOrCancel();
+      }
+      if (savedCount > 0) {
+        await saveJournalIfAbsent(transaction, journal);
       }
       return savedCount;
     });
@@ -173,13 +172,8 @@ export function createDayOneImport(dependencies) {
     const task = createTask(options);
     const { sources, readSource } = await openExport(file, task);
     let entryCount = 0;
-    for (const {
-      sourceIndex,
-      existingId,
-      name,
-      icon,
-      color,
-    } of plan.journals) {
+    for (const target of plan.journals) {
+      const { sourceIndex, existingId, name, icon, color } = target;
       const id = existingId ?? generateId(crypto);
       const journal = { id, recordType: 'journal', name, icon, color };
       const batch = [];

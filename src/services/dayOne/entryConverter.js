@@ -25,8 +25,7 @@ export function createEntryConverter({ keyring, crypto, clock }) {
   const getZoneOffset = createOffsetResolver();
   const digestsById = new Map();
 
-  function assignId(uuid, { createdAt, body }) {
-    const digest = digestText(crypto, `${createdAt} ${body}`);
+  function assignId(uuid, digest) {
     const ownId = convertUuid(uuid);
     // Files from converters lack ids, or give several entries the same one.
     const isUsable = ownId && (digestsById.get(ownId) ?? digest) === digest;
@@ -52,7 +51,8 @@ export function createEntryConverter({ keyring, crypto, clock }) {
     const { createdAt } = fields;
     const zoneOffset = timeZone ? getZoneOffset(timeZone, createdAt) : null;
     const utcOffsetMinutes = zoneOffset ?? clock.getUtcOffsetMinutes(createdAt);
-    const { id, isRepeat } = assignId(uuid, fields);
+    const importDigest = digestText(crypto, fields.body);
+    const { id, isRepeat } = assignId(uuid, `${createdAt} ${importDigest}`);
     return {
       attachments,
       isRepeat,
@@ -62,6 +62,7 @@ export function createEntryConverter({ keyring, crypto, clock }) {
         ...fields,
         id,
         recordType: 'entry',
+        importDigest,
         utcOffsetMinutes,
         localDate: toLocalDate(createdAt, utcOffsetMinutes),
       },

@@ -2,6 +2,8 @@ import { createBookStyles } from './bookStyles';
 
 const HTML_ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const CONTENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+const LEAF_SVG = `<svg class="ornament" viewBox="0 0 56 56" stroke-width="1.5" stroke-linecap="round" stroke-linejoin="round">
+  <path d="M50 6v17c0 14-9 23-23 23H10V29C10 15 19 6 33 6zM4 52l32-32"/></svg>`;
 const MONTH_LENGTH = 'YYYY-MM'.length;
 
 const escapeHtml = text =>
@@ -73,7 +75,7 @@ export function createBookRenderer({ t, formatter }) {
     const dates = formatter.formatDateRange(firstDate, lastDate);
     const count = t('common:entryCount', { count: entryCount });
     return `<div class="cover"><div class="frame">
-      ${renderText('h1', title)}<div class="rule"></div>
+      ${LEAF_SVG}${renderText('h1', title)}<div class="rule"></div>
       ${renderText('div', dates, 'dates')}${renderText('div', count, 'label')}
       ${renderText('div', t('common:appName'), 'label imprint')}</div></div>`;
   }

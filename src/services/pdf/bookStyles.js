@@ -5,11 +5,7 @@ const COVER_HEIGHT_RATIO = 0.985;
 
 /** The journal's color, darkened so that it and white contrast by 4.5 or more. */
 export function getInkColor(color) {
-  const ink = tinycolor(color);
-  while (tinycolor.readability(ink, 'white') < 4.5) {
-    ink.darken(1);
-  }
-  return ink.toHexString();
+  return tinycolor.mix(color, 'black', 20).toHexString();
 }
 
 /**
@@ -27,7 +23,7 @@ export function createBookStyles({ color, pageWidth, pageHeight, pageMargin }) {
     * { margin: 0; box-sizing: border-box;
       -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     html { -webkit-text-size-adjust: 100%; }
-    body { color: #1c2230; font: 15px/1.65 Georgia, serif; overflow-wrap: break-word; }
+    body { color: #1c2230; font: 16px/1.6 Georgia, serif; overflow-wrap: break-word; }
     .label { font: 600 10.5px/1.7 -apple-system, sans-serif;
       letter-spacing: 0.09em; text-transform: uppercase; }
     :lang(th) .label, :lang(zh) .label { font-size: 12px; letter-spacing: 0; }
@@ -35,7 +31,8 @@ export function createBookStyles({ color, pageWidth, pageHeight, pageMargin }) {
     .cover { position: relative; height: 0; padding-top: ${coverHeight}%;
       color: #fff; background: ${ink}; text-align: center; }
     .frame { position: absolute; top: 22px; right: 22px; bottom: 22px; left: 22px;
-      padding: 40% 44px 0; border: 1px solid rgba(255, 255, 255, 0.55); }
+      padding: 32% 44px 0; border: 1px solid rgba(255, 255, 255, 0.55); }
+    .ornament { width: 56px; height: 56px; margin-bottom: 18px; fill: none; stroke: #fff; }
     h1 { font-size: 46px; font-weight: normal; line-height: 1.3; }
     .rule { width: 56px; margin: 26px auto; border-top: 2px solid #fff; }
     .dates { margin-bottom: 8px; font-size: 19px; font-style: italic; }
@@ -43,15 +40,15 @@ export function createBookStyles({ color, pageWidth, pageHeight, pageMargin }) {
     .imprint { position: absolute; right: 0; bottom: 34px; left: 0; }
 
     .part { page-break-before: always; }
-    article + article { padding-top: 20px; }
-    article + .day { padding-top: 32px; }
-    article + .month { padding-top: 56px; }
+    article + article { margin-top: 20px; }
+    article + .day { margin-top: 32px; }
+    article + .month { margin-top: 56px; }
     /* The spacer reserves three lines, so a heading never ends a page. */
     header { page-break-inside: avoid; }
     header::after { content: ''; display: block; height: 5em; margin-bottom: -5em; }
     h2 { margin-bottom: 24px; padding-bottom: 8px; border-bottom: 1.5px solid ${ink};
       color: ${ink}; font-size: 28px; font-weight: normal; line-height: 1.4; }
-    h3 { margin-bottom: 4px; font-size: 17px; line-height: 1.5; }
+    h3 { margin-bottom: 4px; font-size: 18px; line-height: 1.5; }
     header .label { margin-bottom: 3px; color: ${ink}; }
     p { white-space: pre-wrap; orphans: 2; widows: 2; }
     p + p { margin-top: 0.7em; }

@@ -1,9 +1,12 @@
 import { AppError } from '../../utils/AppError';
 import { createFormatter } from '../../utils/createFormatter';
-import { getRecordRow } from '../records/recordStore';
 import { getRowPeriod, IS_CURRENT_SUMMARY_SQL } from '../summaries/summaryRows';
 import { toFileName } from '../transfer/fileName';
-import { ALL_DATES, iterateEntryRows } from '../transfer/recordRows';
+import {
+  ALL_DATES,
+  getLiveRow,
+  iterateEntryRows,
+} from '../transfer/recordRows';
 import { createTask } from '../transfer/task';
 import { createBookRenderer } from './bookHtml';
 import { getPaperName, PAGE_SIZES } from './pageSize';
@@ -89,8 +92,8 @@ export function createPdfExport({
     const { journalId, range = ALL_DATES } = request;
     const articles = [];
     for (const { id } of await listSummaryRows(journalId, range)) {
-      const row = await getRecordRow(database, id);
-      if (row && !row.is_deleted) {
+      const row = await getLiveRow(database, id);
+      if (row) {
         articles.push(
           renderer.renderSummary({
             period: getRowPeriod(row),

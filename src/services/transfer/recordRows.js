@@ -1,6 +1,14 @@
+import { getRecordRow } from '../records/recordStore';
+
 const PAGE_SIZE = 50;
 
 export const ALL_DATES = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
+/** Null for an absent or deleted record. */
+export async function getLiveRow(executor, id) {
+  const row = await getRecordRow(executor, id);
+  return row?.is_deleted === 0 ? row : null;
+}
 
 async function* iteratePages(readPage) {
   let rows = await readPage();

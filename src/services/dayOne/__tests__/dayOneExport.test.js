@@ -84,6 +84,7 @@ test('is imported on another phone with any text, time and offset unchanged', as
     (await listRecords(owner, 'entry')).map(entry => ({
       ...entry,
       journalId: null,
+      importDigest: null,
       writerVersions: null,
     }));
   expect(await listEntries(otherPhone)).toEqual(await listEntries(phone));

@@ -116,6 +116,17 @@ describe('importing again', () => {
     expect(await listBodies(phone)).toEqual(['Edited', FIXTURE_BODIES[1]]);
   });
 
+  test('adds, once, a text that has changed in Day One', async () => {
+    const changedFixture = FIXTURE.replace('Cold wind', 'Warm wind');
+    await importJson(changedFixture);
+    await importJson(changedFixture);
+    expect(await listBodies(phone)).toEqual([
+      FIXTURE_BODIES[0],
+      FIXTURE_BODIES[0].replace('Cold', 'Warm'),
+      FIXTURE_BODIES[1],
+    ]);
+  });
+
   test('adds a later entry to the same journal', async () => {
     await importEntries([{ creationDate, text: 'Later' }]);
     expect(await phone.services.journals.listJournals()).toMatchObject([
@@ -158,6 +169,17 @@ test.each([
     ]);
   },
 );
+
+test.each([
+  '2025-01-01 23:00:00Z',
+  '2025-01-02T01:00:00+0200',
+  '2025-01-01T23:00:00.000Z',
+])('reads the date %s', async date => {
+  await importEntries([{ creationDate: date, text: 'Text' }]);
+  expect(await listRecords(phone, 'entry')).toMatchObject([
+    { createdAt: Date.parse(creationDate) },
+  ]);
+});
 
 test('reports the entries that take the time zone of the phone', async () => {
   const plan = await importEntries([
