@@ -106,6 +106,14 @@ captureInVariants('paywall states', VARIANTS, async ({ phone, capture }) => {
 
   await phone.controls.setConditions({ isOnline: false });
   await capture('paywall-offline', 'Go online to change');
+
+  await phone.controls.setConditions({ isOnline: true });
+  await phone.tapButton('Switch to Free');
+  await phone.page.unrouteAll();
+  await phone.tapButton('Switch plan');
+  await phone.tapButton(/^New journal/);
+  await phone.tapButton('Restore');
+  await capture('paywall-restored', 'Pro is restored.');
 });
 
 captureInVariants('other states', VARIANTS, async ({ phone, capture }) => {

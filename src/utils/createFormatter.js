@@ -120,6 +120,14 @@ export function createFormatter({ language, uses24HourClock }) {
       styles = hasYear
         ? ['rangeStartWithYear', 'rangeEndWithYear']
         : ['rangeStart', 'rangeEnd'];
+    } else if (
+      hasYear &&
+      endDate.startsWith(startDate.slice(0, 'YYYY'.length))
+    ) {
+      // A shared year is written once, on the side where the language puts it.
+      styles = patterns.medium.startsWith('y')
+        ? ['medium', 'short']
+        : ['short', 'medium'];
     }
     return `${formatDate(startDate, styles[0])} – ${formatDate(endDate, styles[1])}`;
   }

@@ -1,5 +1,10 @@
 import { ActivityIndicator } from 'react-native';
-import { BUTTON_HEIGHT, createStyleHook, useTheme } from '../../theme';
+import {
+  BUTTON_HEIGHT,
+  applyAlpha,
+  createStyleHook,
+  useTheme,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,7 +58,11 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
     borderRadius: radii.button,
   },
   primary: { backgroundColor: colors.accentStrong },
-  secondary: { backgroundColor: colors.accentTint },
+  secondary: {
+    borderWidth: 1,
+    borderColor: applyAlpha(colors.accent, 0.2),
+    backgroundColor: colors.accentTint,
+  },
   danger: { backgroundColor: colors.danger },
   label: { flexShrink: 1 },
 }));

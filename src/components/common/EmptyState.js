@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 const GRAPHIC_COLORS = {
   accent: 'accent',
-  success: 'success',
+  success: 'successGraphic',
   warning: 'warningGraphic',
   danger: 'danger',
   neutral: 'textSecondary',

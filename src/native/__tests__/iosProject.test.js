@@ -77,6 +77,22 @@ test('embeds every font that it declares', () => {
   expect(fontNames.sort()).toEqual([...infoPlist.UIAppFonts].sort());
 });
 
+test('copies the Open Font License of both font families', () => {
+  const { value: phaseId } = project
+    .getFirstTarget()
+    .firstTarget.buildPhases.find(
+      ({ comment }) => comment === 'Copy font licenses',
+    );
+  const licenses = objects.PBXShellScriptBuildPhase[phaseId].inputPaths.map(
+    inputPath => readText(unquote(inputPath).replace('$(SRCROOT)/', '')),
+  );
+
+  expect(licenses).toEqual([
+    expect.stringMatching(/Inter Project.*SIL OPEN FONT LICENSE/s),
+    expect.stringMatching(/Noto Project.*SIL OPEN FONT LICENSE/s),
+  ]);
+});
+
 test('embeds the usage strings of every language', () => {
   const { children } =
     objects.PBXVariantGroup[

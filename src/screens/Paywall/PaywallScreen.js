@@ -58,6 +58,13 @@ function Paywall({ account, reason }) {
 
   const actions = (
     <>
+      <SegmentedControl
+        label={t('planPicker')}
+        options={PLAN_OPTIONS}
+        value={selectedPlan}
+        onChange={selectPlan}
+        isDisabled={isPending}
+      />
       <OfflineBanner message={t('offline')} />
       {isOnline && <OutcomeBanner planChange={planChange} />}
       {changeKind === 'none' && !isPending ? (
@@ -75,7 +82,7 @@ function Paywall({ account, reason }) {
   );
 
   return (
-    <Screen footerVariant="plain" footer={!isLargeText && actions}>
+    <Screen footer={!isLargeText && actions}>
       <ScreenHeader
         isFlat
         right={
@@ -98,13 +105,6 @@ function Paywall({ account, reason }) {
           onSelectPlan={selectPlan}
         />
       )}
-      <SegmentedControl
-        label={t('planPicker')}
-        options={PLAN_OPTIONS}
-        value={selectedPlan}
-        onChange={selectPlan}
-        isDisabled={isPending}
-      />
       {isLargeText && actions}
       {!hasRoomForTable && (
         <PlanLimitList account={account} plan={selectedPlan} />
