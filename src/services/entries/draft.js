@@ -41,25 +41,44 @@ export function createDraft(
   let unsavedSince = null;
   let wasEdited = false;
   let isClosed = false;
+  let isFocused = false;
 
   const hasUnsavedText = () => store.getState().body !== baseBody;
 
+  // iOS drops a new value that races with a keystroke, and then reports the old
+  // text as an edit. A focused input therefore keeps its text, and saves merge.
+  function showStoredText() {
+    if (!isFocused && !hasUnsavedText()) {
+      baseBody = lastEntry.body;
+      store.setState({ body: baseBody });
+    }
+  }
+
+  /** Resolves to the text that has to follow `typedBody`. */
+  async function preserveStoredText(transaction, stored, typedBody) {
+    if (stored.body === baseBody || stored.body === typedBody) {
+      return '';
+    }
+    const appendedText = getAppendedText(baseBody, stored.body);
+    if (appendedText === null) {
+      await entryWriter.saveConflictCopy(transaction, stored);
+    }
+    return appendedText ?? '';
+  }
+
   async function mergeAndSave(transaction, typedBody) {
     const stored = await recordStore.getRecord(transaction, id);
-    let body = typedBody;
     if (!stored) {
       await journals.restoreJournalIfAbsent(transaction, lastEntry.journalId);
-    } else if (stored.body !== baseBody && stored.body !== typedBody) {
-      const appendedText = getAppendedText(baseBody, stored.body);
-      if (appendedText === null) {
-        await entryWriter.saveConflictCopy(transaction, stored);
-      } else {
-        body = joinParagraphs(typedBody, appendedText);
-      }
     }
-    const entry = { ...(stored ?? lastEntry), body };
-    lastEntry = await entryWriter.saveEntry(transaction, entry);
-    return { isSplit: lastEntry.body !== body };
+    const appendedText = stored
+      ? await preserveStoredText(transaction, stored, typedBody)
+      : '';
+    const entry = { ...(stored ?? lastEntry), body: typedBody };
+    return {
+      savedEntry: await entryWriter.saveEntry(transaction, entry, appendedText),
+      fullBody: joinParagraphs(typedBody, appendedText),
+    };
   }
 
   async function saveText() {
@@ -68,17 +87,20 @@ export function createDraft(
       store.setState({ saveState: 'saved' });
       return;
     }
-    const { isSplit } = await database.runTransaction(transaction =>
-      mergeAndSave(transaction, typedBody),
+    const { savedEntry, fullBody } = await database.runTransaction(
+      transaction => mergeAndSave(transaction, typedBody),
     );
+    lastEntry = savedEntry;
     wasEdited = true;
+    baseBody = savedEntry.body.startsWith(typedBody)
+      ? typedBody
+      : savedEntry.body;
     const wasTypedMeanwhile = store.getState().body !== typedBody;
-    baseBody = wasTypedMeanwhile && !isSplit ? typedBody : lastEntry.body;
     store.setState(state => ({
       entryId: id,
-      body: wasTypedMeanwhile ? state.body : lastEntry.body,
+      body: wasTypedMeanwhile ? state.body : baseBody,
       saveState: wasTypedMeanwhile ? 'saving' : 'saved',
-      hasContinuation: state.hasContinuation || isSplit,
+      hasContinuation: state.hasContinuation || savedEntry.body !== fullBody,
     }));
   }
 
@@ -98,6 +120,7 @@ export function createDraft(
     return mutex.runExclusive(async () => {
       try {
         await saveText();
+        showStoredText();
         if (isClosed) {
           await deleteIfEmptied();
           onFinished();
@@ -125,10 +148,7 @@ export function createDraft(
         return;
       }
       lastEntry = recordStore.decryptRow(row) ?? lastEntry;
-      if (!hasUnsavedText()) {
-        baseBody = lastEntry.body;
-        store.setState({ body: baseBody });
-      }
+      showStoredText();
     });
   }
 
@@ -137,11 +157,16 @@ export function createDraft(
     setBody,
     flush,
     reload,
+    setFocused(value) {
+      isFocused = value;
+      return value ? Promise.resolve() : flush();
+    },
     reopen() {
       isClosed = false;
     },
     close() {
       isClosed = true;
+      isFocused = false;
       return flush();
     },
     /** Drops unsaved typing, so that it cannot revive an entry being deleted. */

@@ -1,8 +1,19 @@
 import { MAX_ENTRY_LENGTH } from '../../constants/limits';
 import { getCreationFields } from '../../utils/localDate';
-import { splitText } from '../../utils/text';
+import { countCharacters, joinParagraphs, splitText } from '../../utils/text';
 import { generateId } from '../crypto/ids';
 import { getRecordRow } from '../records/recordStore';
+
+/** `appendedText` shares an entry with `body` only if all of it fits. */
+function splitIntoBodies(body, appendedText) {
+  const joinedText = joinParagraphs(body, appendedText);
+  if (countCharacters(joinedText) <= MAX_ENTRY_LENGTH) {
+    return [joinedText];
+  }
+  return [body, appendedText]
+    .filter(text => text !== '')
+    .flatMap(text => splitText(text, MAX_ENTRY_LENGTH));
+}
 
 /** The ways in which text enters an entry, none of which drops a character. */
 export function createEntryWriter({ recordStore, keyring, crypto, clock }) {
@@ -21,8 +32,8 @@ export function createEntryWriter({ recordStore, keyring, crypto, clock }) {
   }
 
   /** Saves `entry`. Text past the length limit continues in following entries. */
-  async function saveEntry(transaction, entry) {
-    const [body, ...continuations] = splitText(entry.body, MAX_ENTRY_LENGTH);
+  async function saveEntry(transaction, entry, appendedText = '') {
+    const [body, ...continuations] = splitIntoBodies(entry.body, appendedText);
     for (const [index, continuation] of continuations.entries()) {
       await recordStore.saveRecord(transaction, {
         ...entry,

@@ -1,4 +1,3 @@
-import { joinParagraphs } from '../../utils/text';
 import { getMemo, removeMemo } from '../recording/memoTable';
 
 const MIME_TYPES = { aac: 'audio/aac', wav: 'audio/wav' };
@@ -31,13 +30,18 @@ export function createTranscriber({
   async function saveTranscript(transaction, entryId, transcript) {
     const memo = await getMemo(transaction, entryId);
     const entry = await recordStore.getRecord(transaction, entryId);
-    if (memo && entry) {
-      await entryWriter.saveEntry(transaction, {
+    // Only a transcript sets `durationSec`; one can also come by sync or restore.
+    if (memo && entry?.durationSec === null) {
+      const transcribedEntry = {
         ...entry,
-        body: joinParagraphs(entry.body, transcript.text),
         language: transcript.language,
         durationSec: Math.round(memo.durationMs / 1000),
-      });
+      };
+      await entryWriter.saveEntry(
+        transaction,
+        transcribedEntry,
+        transcript.text,
+      );
     }
     await removeMemo(transaction, entryId);
     return memo;

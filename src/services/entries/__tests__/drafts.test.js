@@ -120,6 +120,45 @@ test('merges a transcript that arrives during typing', async () => {
   expect(await listBodies()).toEqual(['Note, longer\n\nTranscript']);
 });
 
+describe('while the input has focus', () => {
+  let draft, writeElsewhere;
+
+  beforeEach(async () => {
+    ({ draft, writeElsewhere } = await openSavedDraft('My not'));
+    draft.setFocused(true);
+    await writeElsewhere('My not\n\nTranscript');
+    await draft.flush();
+  });
+
+  test('keeps a transcript through keystrokes made over the old text', async () => {
+    draft.setBody('My note');
+    await draft.flush();
+    draft.setBody('My notes');
+    await draft.close();
+    expect(await listBodies()).toEqual(['My notes\n\nTranscript']);
+  });
+
+  test('shows the transcript once focus leaves', async () => {
+    expect(draft.store.getState().body).toBe('My not');
+    await draft.setFocused(false);
+    expect(draft.store.getState().body).toBe('My not\n\nTranscript');
+  });
+});
+
+test('keeps a full-length transcript when a key is pressed during the merging save', async () => {
+  const transcript = 'word '.repeat(4000);
+  const { draft, writeElsewhere } = await openSavedDraft('');
+  draft.setBody('Not');
+  await writeElsewhere(transcript);
+  const unsubscribe = phone.services.database.subscribe(() =>
+    draft.setBody('Note'),
+  );
+  await draft.flush();
+  unsubscribe();
+  await draft.close();
+  expect(await listBodies()).toEqual([transcript, 'Note']);
+});
+
 test('keeps an edit that arrives during typing as a conflict copy', async () => {
   const { draft, writeElsewhere } = await openSavedDraft('Old');
   draft.setBody('Mine');

@@ -106,6 +106,14 @@ test('keeps text that was typed during the upload', async () => {
   expect((await entries.getEntry(entry.id)).body).toBe('Typed\n\nSpoken words');
 });
 
+test('adds no second transcript to an entry that received one meanwhile', async () => {
+  const deliverReply = await startUpload();
+  const { id } = await getEntry();
+  await phone.writeEntry(journalId, 'Spoken words', { id, durationSec: 5 });
+  await deliverReply();
+  await expectOneTranscribedEntry();
+});
+
 test('does not revive an entry that was deleted during the upload', async () => {
   const deliverReply = await startUpload();
   await phone.services.entries.deleteEntry((await getEntry()).id);
