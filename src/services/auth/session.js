@@ -7,6 +7,17 @@ const SIGN_OUT_REASONS = {
   device_revoked: 'deviceRevoked',
 };
 
+/** The device may be gone already, for example if an earlier reply was lost. */
+async function ignoreIfRemoved(request) {
+  try {
+    await request;
+  } catch (error) {
+    if (!['device_revoked', 'account_gone'].includes(error.code)) {
+      throw error;
+    }
+  }
+}
+
 /**
  * @typedef {object} Worker A service whose work follows the session.
  * @property {() => unknown} [start] Before the status becomes `signedIn`. Must not wait for the network.
@@ -132,7 +143,9 @@ export function createSession({
     signOut: serialize(signOut),
     eraseDevice: serialize(() => eraseLocalData('firstRun')),
     signOutAndErase: serialize(async () => {
-      await api.devices.revokeDevice(credentials.getIdentity().deviceId);
+      await ignoreIfRemoved(
+        api.devices.revokeDevice(credentials.getIdentity().deviceId),
+      );
       await eraseLocalData('firstRun');
     }),
     deleteAccount: serialize(async () => {

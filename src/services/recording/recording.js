@@ -125,11 +125,19 @@ export function createRecording({
 
   const runCaptureStep = step => runStep(() => capture && step());
 
+  /** A capture whose save failed is still plaintext, and not yet queued. */
+  async function recoverFailedCapture() {
+    if (store.getState().status === 'failed') {
+      await captures.recoverCaptures();
+    }
+  }
+
   const start = journalId =>
     runStep(async () => {
       if (capture) {
         return;
       }
+      await recoverFailedCapture();
       const maxDurationMs = account.getLimits().maxRecordingSec * 1000;
       store.setState({ ...IDLE_STATE, status: 'starting', maxDurationMs });
       if (!(await permissions.request('microphone'))) {
@@ -141,24 +149,27 @@ export function createRecording({
       }
     });
 
+  /** If `step` fails, as during a call, the capture stays open to resume or stop. */
+  const runInterruptibleStep = step =>
+    runCaptureStep(() =>
+      step().catch(error => {
+        logError('controlRecorder', error);
+        store.setState({ status: 'interrupted' });
+      }),
+    );
+
   const pause = () =>
-    runCaptureStep(async () => {
+    runInterruptibleStep(async () => {
       await recorder.pause();
       interruptionTimer.cancel();
       store.setState({ status: 'paused' });
     });
 
   const resume = () =>
-    runCaptureStep(async () => {
-      try {
-        await recorder.resume();
-        store.setState({ status: 'recording' });
-        watchForInterruption();
-      } catch (error) {
-        // The microphone is still in use elsewhere; the capture stays open.
-        logError('resumeRecorder', error);
-        store.setState({ status: 'interrupted' });
-      }
+    runInterruptibleStep(async () => {
+      await recorder.resume();
+      store.setState({ status: 'recording' });
+      watchForInterruption();
     });
 
   function stop(stopReason) {
@@ -184,11 +195,8 @@ export function createRecording({
   function reset() {
     stop('user');
     return runStep(async () => {
-      const hasFailed = store.getState().status === 'failed';
+      await recoverFailedCapture();
       store.setState(IDLE_STATE);
-      if (hasFailed) {
-        await captures.recoverCaptures();
-      }
     });
   }
 

@@ -111,6 +111,15 @@ describe('on a phone with a journal', () => {
     ]).toEqual([[], 0, []]);
   });
 
+  test('erases on request although the device is revoked already', async () => {
+    const { deviceId } = phone.services.credentials.getIdentity();
+    phone.api.setHandler(`DELETE /devices/${deviceId}`, () =>
+      createErrorReply(401, 'device_revoked'),
+    );
+    await phone.services.session.signOutAndErase();
+    expect(await countRecords()).toBe(0);
+  });
+
   test('finishes an erase that was killed', async () => {
     const wasKilled = Promise.withResolvers();
     jest

@@ -108,6 +108,24 @@ test('keeps the audio when encrypting it fails', async () => {
   expect((await playMemo()).bytes).toEqual(AUDIO);
 });
 
+test('encrypts a capture whose save failed before the next one starts', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest
+    .spyOn(phone.adapters.files, 'appendBytes')
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+  await phone.recordMemo(journalId, { bytes: AUDIO });
+  await recording.start(journalId);
+  expect(phone.readStoredBytes().includes('MARKER-AUDIO')).toBe(false);
+});
+
+test('keeps the capture open when pausing fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(recorder, 'pause').mockRejectedValueOnce(new Error('ENOSPC'));
+  await recording.start(journalId);
+  await recording.pause();
+  expect(getState().status).toBe('interrupted');
+});
+
 test('leaves no entry or file after a discard', async () => {
   await recording.start(journalId);
   recorder.captureAudio(3000);
