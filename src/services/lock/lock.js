@@ -1,12 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import { logError } from '../../utils/logError';
 
+/** Settings go with the app when it is deleted; the keys and this item stay. */
+const ENABLED_ITEM = 'lock-enabled';
+
 /**
  * Locks the app when a session starts and when the app enters the background.
  * The `inactive` state is ignored: the system's own prompt causes it, and the
  * native privacy cover hides the app switcher.
  */
-export function createLock({ settings, i18n, biometrics, appState }) {
+export function createLock({ settings, i18n, biometrics, keychain, appState }) {
   const store = createStore(() => ({
     isLocked: false,
     isAuthenticating: false,
@@ -66,14 +69,24 @@ export function createLock({ settings, i18n, biometrics, appState }) {
     /** Both directions need the owner; a refusal changes nothing. */
     async setEnabled(lockEnabled) {
       if (await biometrics.authenticate(i18n.t('lock:changePrompt'))) {
+        await (lockEnabled
+          ? keychain.setItem(ENABLED_ITEM, 'true')
+          : keychain.removeItem(ENABLED_ITEM));
         await settings.update({ lockEnabled });
       }
     },
 
-    start() {
+    async start() {
       isStarted = true;
-      lockIfEnabled();
-      promptIfDue();
+      try {
+        const { lockEnabled } = settings.store.getState();
+        if (!lockEnabled && (await keychain.getItem(ENABLED_ITEM)) !== null) {
+          await settings.update({ lockEnabled: true });
+        }
+      } finally {
+        lockIfEnabled();
+        promptIfDue();
+      }
     },
 
     // A locked app stays locked: its screens are visible while they slide away.

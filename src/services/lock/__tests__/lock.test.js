@@ -34,6 +34,18 @@ test('never locks by default', () => {
   expect(getLockState().isLocked).toBe(false);
 });
 
+test('stays on after a reinstall', async () => {
+  phone.adapters.biometrics.authenticate = async () => true;
+  await phone.services.lock.setEnabled(true);
+  phone.adapters.biometrics.authenticate = async () => false;
+  phone.adapters.settingsStorage.items.clear();
+  await phone.services.database.remove();
+
+  await (await phone.launch()).session.signIn();
+
+  expect(getLockState().isLocked).toBe(true);
+});
+
 describe.each([true, false])('setEnabled(%s)', isEnabled => {
   beforeEach(() => phone.services.settings.update({ lockEnabled: !isEnabled }));
 
