@@ -44,7 +44,7 @@ describe('ScannerView', () => {
   });
 });
 
-test('DatePickerView reports the picked date', async () => {
+test('DatePickerView reports the picked wall-clock date', async () => {
   const onChange = jest.fn();
   await render(
     <DatePickerView
@@ -61,5 +61,5 @@ test('DatePickerView reports the picked date', async () => {
     nativeEvent: { timestamp: 86_400_000 },
   });
 
-  expect(onChange.mock.calls).toEqual([[new Date(86_400_000)]]);
+  expect(onChange.mock.calls).toEqual([[new Date(1970, 0, 2)]]);
 });
