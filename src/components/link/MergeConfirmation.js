@@ -4,8 +4,8 @@ import Merge from 'lucide-react-native/icons/merge';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconSquare, ListGroup, ListRow } from '../common';
 import { createStyleHook } from '../../theme';
+import { EmptyState, IconSquare, ListGroup, ListRow } from '../common';
 
 const CONSEQUENCE_ICONS = {
   hasJournals: BookCopy,

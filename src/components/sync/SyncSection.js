@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useActionMutation } from '../../hooks/useActionMutation';
 import { useIsOnline } from '../../hooks/useAppStores';
+import { useErrorText } from '../../hooks/useErrorText';
 import {
   useDevicesQuery,
   useIsSyncIncluded,
@@ -63,8 +64,9 @@ export function SyncSection() {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { sync } = useServices();
-  const { status, progress, blockedCount } = useSyncState();
+  const { status, progress, errorCode, blockedCount } = useSyncState();
   const statusText = useSyncStatusText();
+  const getErrorText = useErrorText('sync');
   const isIncluded = useIsSyncIncluded();
   const openPaywall = useSyncPaywall();
   const devicesQuery = useDevicesQuery();
@@ -92,6 +94,7 @@ export function SyncSection() {
         <ListRow
           icon={RotateCw}
           title={t('common:tryAgain')}
+          subtitle={getErrorText({ code: errorCode })}
           hasChevron={false}
           onPress={sync.requestSync}
         />

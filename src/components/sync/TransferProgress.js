@@ -18,7 +18,9 @@ export function TransferProgress({ progress, label, style }) {
   return (
     <View style={[styles.container, style]}>
       <View style={styles.labels}>
-        <Text variant="captionStrong">{title}</Text>
+        <Text variant="captionStrong" style={styles.title}>
+          {title}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {t('progress.count', { completedCount, totalCount })}
         </Text>
@@ -30,6 +32,7 @@ export function TransferProgress({ progress, label, style }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   container: { alignSelf: 'stretch', gap: spacing.sm },
+  title: { flexShrink: 1 },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

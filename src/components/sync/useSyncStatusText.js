@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/ServicesContext';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncState } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
@@ -11,9 +10,8 @@ export function useSyncStatusText() {
   const { t } = useTranslation('sync');
   const { clock } = useAdapters();
   const { formatDate, formatTime } = useFormatter();
-  const getErrorText = useErrorText('sync');
   const today = useToday();
-  const { status, errorCode, lastSyncedAt } = useSyncState();
+  const { status, lastSyncedAt } = useSyncState();
 
   function formatLastSync() {
     const offsetMinutes = clock.getUtcOffsetMinutes(lastSyncedAt);
@@ -25,7 +23,7 @@ export function useSyncStatusText() {
   }
 
   if (status === 'failed') {
-    return getErrorText({ code: errorCode });
+    return t('chip.failed');
   }
   if (status === 'synced') {
     return formatLastSync();
