@@ -8,7 +8,8 @@ export default `
     id TEXT PRIMARY KEY,
     state TEXT NOT NULL,
     base_sequence INTEGER NOT NULL DEFAULT 0,
-    upload_order INTEGER NOT NULL DEFAULT 1
+    upload_order INTEGER NOT NULL DEFAULT 1,
+    is_restored INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX sync_records_by_state ON sync_records (state, upload_order);
 
