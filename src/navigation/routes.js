@@ -16,7 +16,12 @@ import { SHEET_OPTIONS } from './screenOptions';
 
 /** The screens of a signed-in session; the first is the home screen. */
 export const ROUTES = [
-  { name: 'Journals', component: JournalsScreen },
+  {
+    name: 'Journals',
+    component: JournalsScreen,
+    // The brand is not a button, so it takes no glass capsule on iOS 26.
+    options: { headerLeftBackgroundVisible: false },
+  },
   {
     name: 'JournalEditor',
     component: JournalEditorScreen,

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, TONES, createStyleHook, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -16,12 +17,14 @@ export function Banner({
   message,
   action,
   onDismiss,
+  isAnnounced = tone === 'danger',
   style,
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('common');
   const { foreground, background } = TONES[tone];
+  useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(' '));
   return (
     <View
       role="alert"

@@ -81,7 +81,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...props }) {
       {...props}
       trailing={
         <Switch
-          aria-label={props.title}
+          accessibilityLabel={props.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

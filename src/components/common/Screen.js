@@ -15,6 +15,7 @@ export function Screen({
   background = 'background',
   hasHeader = true,
   isScrollable = true,
+  canBounce = true,
   contentStyle,
   footerStyle,
 }) {
@@ -37,6 +38,7 @@ export function Screen({
     <View style={[styles.fill, frame]}>
       {isScrollable ? (
         <ScrollView
+          alwaysBounceVertical={canBounce}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, contentInset, contentStyle]}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BUTTON_HEIGHT, createStyleHook } from '../../theme';
 import { Footnote } from './Footnote';
 import { Icon } from './Icon';
@@ -21,6 +22,7 @@ export function TextField({
 }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <Section title={isLabelHidden ? undefined : label}>
       <View

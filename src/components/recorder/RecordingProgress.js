@@ -39,7 +39,7 @@ export function RecordingProgress() {
   return (
     <View style={styles.progress}>
       {status === 'interrupted' && (
-        <Banner icon={PhoneCall} message={t('interrupted')} />
+        <Banner isAnnounced icon={PhoneCall} message={t('interrupted')} />
       )}
       <View style={styles.clock}>
         <StatusChip

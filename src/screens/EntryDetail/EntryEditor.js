@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import {
   Banner,
   HeaderButton,
   Screen,
   ScreenHeader,
-  Text,
   TextInput,
 } from '../../components/common';
 import { MemoBanner } from '../../components/entries/MemoNotice';
@@ -16,11 +15,13 @@ import { ReadOnlyBanner } from '../../components/journals/ReadOnlyBanner';
 import { useAdapters } from '../../context/ServicesContext';
 import { useEntryActions } from '../../hooks/useEntryActions';
 import { useJournal } from '../../hooks/useJournals';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useStopPlaybackOnBlur } from '../../hooks/useStopPlaybackOnBlur';
 import { EntryFooter } from './EntryFooter';
 import { EntryHeading } from './EntryHeading';
 import { isChangeAllowed } from './entryLength';
 import { useDraft } from './useDraft';
+import { useUnsavedTextGuard } from './useUnsavedTextGuard';
 
 export function EntryEditor({ initialEntry, journalId }) {
   const { t } = useTranslation('entries');
@@ -37,7 +38,9 @@ export function EntryEditor({ initialEntry, journalId }) {
     entry.id && actions.canMove(entry)
       ? () => actions.showMoveSheet(entry)
       : undefined;
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   useStopPlaybackOnBlur();
+  useUnsavedTextGuard(draft);
 
   async function saveAndClose() {
     await draft.flush();
@@ -53,7 +56,7 @@ export function EntryEditor({ initialEntry, journalId }) {
   return (
     <Screen
       background="surface"
-      contentStyle={styles.content}
+      isScrollable={false}
       footerStyle={styles.footer}
       footer={
         <EntryFooter
@@ -70,13 +73,23 @@ export function EntryEditor({ initialEntry, journalId }) {
           )
         }
       />
-      <EntryHeading entry={entry} journal={journal} onMove={onMove} />
-      {isReadOnly && <ReadOnlyBanner />}
-      {entry.isConflictCopy && (
-        <Banner title={t('status.conflictCopy')} message={t('conflictCopy')} />
-      )}
-      {entry.memo && <MemoPlayer entry={entry} />}
-      {entry.memo && <MemoBanner entry={entry} />}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.details, isKeyboardOpen && styles.compactDetails]}
+        contentContainerStyle={styles.detailsContent}
+      >
+        <EntryHeading entry={entry} journal={journal} onMove={onMove} />
+        {isReadOnly && <ReadOnlyBanner />}
+        {entry.isConflictCopy && (
+          <Banner
+            title={t('status.conflictCopy')}
+            message={t('conflictCopy')}
+          />
+        )}
+        {entry.memo && <MemoPlayer entry={entry} />}
+        {entry.memo && <MemoBanner entry={entry} />}
+      </ScrollView>
       <EntryBody
         draft={draft}
         isReadOnly={isReadOnly}
@@ -92,20 +105,20 @@ function EntryBody({ draft, isReadOnly, isNew, hasMemo }) {
   const { t } = useTranslation('entries');
   const body = useStore(draft.store, state => state.body);
 
-  if (isReadOnly) {
-    return (
-      <Text variant="reading" selectable>
-        {body}
-      </Text>
-    );
-  }
+  // The input scrolls by itself, so iOS keeps the caret in view as it resizes.
   return (
     <TextInput
       multiline
-      scrollEnabled={false}
+      readOnly={isReadOnly}
+      onFocus={() => draft.setFocused(true)}
+      onBlur={() => draft.setFocused(false)}
       variant="reading"
       label={t('body.label')}
-      placeholder={t(hasMemo ? 'body.memoPlaceholder' : 'body.placeholder')}
+      placeholder={
+        isReadOnly
+          ? undefined
+          : t(hasMemo ? 'body.memoPlaceholder' : 'body.placeholder')
+      }
       autoFocus={isNew}
       value={body}
       onChangeText={text => isChangeAllowed(body, text) && draft.setBody(text)}
@@ -115,7 +128,14 @@ function EntryBody({ draft, isReadOnly, isNew, hasMemo }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, paddingHorizontal: 20 },
+  details: { flexGrow: 0, maxHeight: '65%' },
+  compactDetails: { maxHeight: '40%' },
+  detailsContent: {
+    gap: 12,
+    paddingHorizontal: 20,
+    paddingTop: 16,
+    paddingBottom: 8,
+  },
   footer: { paddingTop: 4 },
-  input: { flexGrow: 1, flexShrink: 0, minHeight: 120 },
+  input: { flex: 1, minHeight: 0, paddingHorizontal: 20, paddingVertical: 4 },
 });

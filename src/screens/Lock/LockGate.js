@@ -1,6 +1,8 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useAdapters } from '../../context/ServicesContext';
 import { useIsLocked } from '../../hooks/useLock';
 import { LockScreen } from './LockScreen';
 
@@ -11,6 +13,11 @@ import { LockScreen } from './LockScreen';
  */
 export function LockGate({ children }) {
   const isLocked = useIsLocked();
+  const { appState } = useAdapters();
+  const isInBackground = useSyncExternalStore(
+    appState.subscribe,
+    () => appState.getState() === 'background',
+  );
   const { width, height } = useSafeAreaFrame();
   return (
     <>
@@ -23,7 +30,12 @@ export function LockGate({ children }) {
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
-          <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+          {/* Above a full-screen modal the overlay attaches to the key window, and
+              there is none in the background. It is mounted again on return. */}
+          <FullWindowOverlay
+            key={isInBackground ? 'background' : 'foreground'}
+            unstable_accessibilityContainerViewIsModal
+          >
             <View aria-modal style={{ width, height }}>
               <LockScreen />
             </View>

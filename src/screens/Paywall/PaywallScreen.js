@@ -117,7 +117,7 @@ function OutcomeBanner({ planChange: { error, isNothingRestored } }) {
   const { t } = useTranslation('paywall');
   const getErrorText = useErrorText('paywall');
   if (isNothingRestored) {
-    return <Banner tone="accent" message={t('nothingToRestore')} />;
+    return <Banner isAnnounced tone="accent" message={t('nothingToRestore')} />;
   }
   if (!error) {
     return null;
@@ -125,6 +125,7 @@ function OutcomeBanner({ planChange: { error, isNothingRestored } }) {
   const isUnavailable = error.code === 'purchase_unavailable';
   return (
     <Banner
+      isAnnounced
       tone={isUnavailable ? 'warning' : 'danger'}
       title={t(isUnavailable ? 'unavailable' : 'failed')}
       message={getErrorText(error)}

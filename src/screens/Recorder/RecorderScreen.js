@@ -28,8 +28,10 @@ export function RecorderScreen({ navigation, route }) {
   const isCapturing = CAPTURE_STATUSES.includes(status);
   const hasFailed = RECORDER_FAILURE_STATUSES.includes(status);
 
+  // iOS suspends the recorder's progress timer while a scroll view is dragged.
   return (
     <Screen
+      canBounce={false}
       footerVariant="plain"
       footer={
         !hasFailed && (

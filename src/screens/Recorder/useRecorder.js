@@ -7,6 +7,9 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useAdapters, useServices } from '../../context/ServicesContext';
 import { formatDuration } from '../../utils/createFormatter';
 
+/** The reminder can open the Recorder over any other screen, which it then returns to. */
+const JOURNAL_ROUTE_NAMES = ['Journals', 'JournalDetail'];
+
 /**
  * Records into `journalId` while the screen is mounted, and opens that journal
  * once the recording is saved. Unmounting saves an open recording.
@@ -18,8 +21,9 @@ export function useRecorder(journalId) {
   const { haptics } = useAdapters();
   const { closeModals, confirmAction, showToast } = useOverlay();
 
-  const handleStatusChange = useEffectEvent((state, previousStatus) => {
-    if (state.status === 'recording' && previousStatus === 'starting') {
+  const handleStatusChange = useEffectEvent(state => {
+    // iOS mutes haptics once the microphone is open.
+    if (state.status === 'starting') {
       haptics.playImpact();
     }
     if (state.status !== 'saved') {
@@ -28,19 +32,28 @@ export function useRecorder(journalId) {
     haptics.playSuccess();
     // The maximum can be reached while the discard dialog is open.
     closeModals();
-    navigation.popTo('JournalDetail', { journalId });
+    const isOverJournals = JOURNAL_ROUTE_NAMES.includes(
+      navigation.getState().routes.at(-2).name,
+    );
+    if (isOverJournals) {
+      navigation.popTo('JournalDetail', { journalId });
+    } else {
+      navigation.goBack();
+    }
     if (state.stopReason !== 'user') {
       const duration = formatDuration(state.maxDurationMs / 1000);
       showToast(t(`stopped.${state.stopReason}`, { duration }), {
         tone: 'warning',
       });
+    } else if (!isOverJournals) {
+      showToast(t('stopped.user'));
     }
   });
 
   useEffect(() => {
     const unsubscribe = recording.store.subscribe((state, previousState) => {
       if (state.status !== previousState.status) {
-        handleStatusChange(state, previousState.status);
+        handleStatusChange(state);
       }
     });
     recording.start(journalId);

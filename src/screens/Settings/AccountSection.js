@@ -20,22 +20,47 @@ const ACTIONS = [
 export function AccountSection() {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
-  const { session } = useServices();
+  const { session, sync } = useServices();
   const { confirmAction } = useOverlay();
   // The server erases an account together with its last device.
-  const context = useAccount()?.deviceCount > 1 ? 'linked' : undefined;
+  const isLinked = useAccount()?.deviceCount > 1;
   const mutation = useActionMutation({ mutationFn: name => session[name]() });
+  const preparation = useActionMutation({
+    mutationFn: () => sync.prepareForErase(),
+  });
+  const pendingName = [mutation, preparation].find(
+    ({ isPending }) => isPending,
+  )?.variables;
 
-  async function confirmAndRun({ name, icon, isDestructive }) {
+  async function confirmAndRun(
+    { name, icon, isDestructive },
+    { unsentCount = 0, memoCount = 0 } = {},
+  ) {
+    const paragraphs = [
+      t(`${name}.message`, { context: isLinked ? 'linked' : undefined }),
+      unsentCount > 0 && t('signOutAndErase.unsent', { total: unsentCount }),
+      memoCount > 0 && t('signOutAndErase.memos', { total: memoCount }),
+    ];
     const isConfirmed = await confirmAction({
       icon,
       isDestructive,
       title: t(`${name}.title`),
-      message: t(`${name}.message`, { context }),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t(`${name}.confirm`),
     });
     if (isConfirmed) {
       mutation.mutate(name);
+    }
+  }
+
+  function startAction(action) {
+    if (action.name === 'signOutAndErase' && isLinked) {
+      // Syncs what it can first, so that the dialog counts only real losses.
+      preparation.mutate(action.name, {
+        onSuccess: losses => confirmAndRun(action, losses),
+      });
+    } else {
+      confirmAndRun(action);
     }
   }
 
@@ -47,15 +72,14 @@ export function AccountSection() {
           icon={action.icon}
           title={t(`${action.name}.open`)}
           isDestructive={action.isDestructive}
-          isDisabled={mutation.isPending}
+          isDisabled={pendingName !== undefined}
           hasChevron={false}
           trailing={
-            mutation.isPending &&
-            mutation.variables === action.name && (
+            pendingName === action.name && (
               <ActivityIndicator color={colors.text} />
             )
           }
-          onPress={() => confirmAndRun(action)}
+          onPress={() => startAction(action)}
         />
       ))}
     </ListGroup>

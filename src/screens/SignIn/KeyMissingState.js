@@ -4,33 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common';
 import { useOverlay } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
-import { useActionMutation } from '../../hooks/useActionMutation';
+import { useErasureAction } from './useErasureAction';
 
 export function KeyMissingState() {
   const { t } = useTranslation('signIn');
   const navigation = useNavigation();
   const { session } = useServices();
-  const { confirmAction, showToast } = useOverlay();
-  const erasure = useActionMutation({
-    mutationFn: () => session.eraseDevice(),
-  });
+  const { showToast } = useOverlay();
+  const erasureAction = useErasureAction();
 
   async function retryStart() {
     await session.start();
     if (session.store.getState().status === 'keyMissing') {
       showToast(t('keyMissing.stillMissing'), { tone: 'warning' });
-    }
-  }
-
-  async function confirmErasure() {
-    const isConfirmed = await confirmAction({
-      title: t('keyMissing.eraseTitle'),
-      message: t('keyMissing.eraseMessage'),
-      confirmLabel: t('keyMissing.eraseConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      erasure.mutate();
     }
   }
 
@@ -46,10 +32,8 @@ export function KeyMissingState() {
         onPress: () => navigation.navigate('KeyMissingRestore'),
       }}
       secondaryAction={{
+        ...erasureAction,
         label: t('keyMissing.erase'),
-        variant: 'plainDanger',
-        isLoading: erasure.isPending,
-        onPress: confirmErasure,
       }}
     />
   );

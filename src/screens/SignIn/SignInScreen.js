@@ -21,8 +21,12 @@ import { useServices } from '../../context/ServicesContext';
 import { useErrorText } from '../../hooks/useErrorText';
 import { createStyleHook, useTheme } from '../../theme';
 import { KeyMissingState } from './KeyMissingState';
+import { useErasureAction } from './useErasureAction';
 
 const FEATURE_ICONS = { speak: Mic, summaries: Sparkles, privacy: Lock };
+
+/** After these the journals are still on the phone. */
+const ERASABLE_REASONS = ['signedOut', 'unauthorized', 'deviceRevoked'];
 
 const MIN_HERO_WIDTH = 375;
 
@@ -73,6 +77,7 @@ function Welcome({ reason }) {
   const { session } = useServices();
   const getErrorText = useErrorText('signIn');
   const signIn = useMutation({ mutationFn: () => session.signIn() });
+  const erasureAction = useErasureAction();
   const isNarrow = useWindowDimensions().width < MIN_HERO_WIDTH;
   const headlineVariant = isNarrow ? 'display' : 'hero';
   const disclaimer = <Footnote isCentered>{t('common:disclaimer')}</Footnote>;
@@ -103,6 +108,12 @@ function Welcome({ reason }) {
           tone={REASON_TONES[reason]}
           title={t(`reasons.${reason}.title`)}
           message={t(`reasons.${reason}.message`)}
+          action={
+            ERASABLE_REASONS.includes(reason) && {
+              label: t('erasure.open'),
+              onPress: erasureAction.onPress,
+            }
+          }
         />
       )}
       <View style={styles.introduction}>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   pressButton,
   renderApp,
@@ -48,6 +49,17 @@ test('flags a name of 41 characters as it is typed', async () => {
   expect(
     await screen.findByText('Use 40 characters or fewer.'),
   ).toBeOnTheScreen();
+});
+
+test('announces a name error to VoiceOver', async () => {
+  await openNewJournal();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Give your journal a name.',
+  );
 });
 
 test('keeps a typed name when closing is cancelled', async () => {

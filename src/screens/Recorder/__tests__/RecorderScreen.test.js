@@ -111,3 +111,17 @@ test('explains that storage is full', async () => {
 
   expect(await screen.findByText('Your iPhone is full')).toBeOnTheScreen();
 });
+
+test('returns to the open sheet after a recording started by the reminder', async () => {
+  const { adapters } = await renderHome();
+  await pressButton('New journal');
+  await screen.findByRole('button', { name: 'Restore' });
+  await act(() => adapters.notifications.emitTap());
+  await screen.findByText('Recording');
+  await act(() => adapters.recorder.captureAudio(5000));
+
+  await pressButton('Stop and save');
+
+  await screen.findByText('Recording saved');
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+});

@@ -193,6 +193,27 @@ describe('leaving the account', () => {
     expect(await screen.findByText(/other iPhones keep/)).toBeOnTheScreen();
   });
 
+  test('erasing a linked iPhone counts what exists nowhere else', async () => {
+    const { phone, services, adapters } = await openSettings();
+    phone.api.setHandler('GET /account', ({ account }) => ({
+      data: { ...account, deviceCount: 2 },
+    }));
+    await act(async () => {
+      await services.account.refresh();
+      adapters.network.setOnline(false);
+      const [journal] = await services.journals.listJournals();
+      await phone.recordMemo(journal.id);
+    });
+
+    await pressButton('Sign out and erase this iPhone');
+
+    expect(
+      await screen.findByText(
+        /not synced yet.*: 1\..*not transcribed yet.*: 1\./,
+      ),
+    ).toBeOnTheScreen();
+  });
+
   test('deleting the account removes the keys', async () => {
     const { adapters } = await openSettings();
     await pressButton('Delete account');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createPhone,
   createSignedInPhone,
@@ -84,4 +84,24 @@ test('returns to a first run after a confirmed erase', async () => {
   expect(
     await screen.findByRole('button', { name: 'Sign in' }),
   ).toBeOnTheScreen();
+});
+
+test('erases the journals of a signed-out phone after confirmation', async () => {
+  const phone = await createSignedInPhone();
+  await phone.createJournal();
+  await phone.services.session.signOut();
+  await launchApp(phone);
+
+  await pressButton('Erase this iPhone');
+  await pressButton('Erase journals');
+
+  await waitFor(() =>
+    expect(phone.services.session.store.getState()).toEqual({
+      status: 'signedOut',
+      reason: 'firstRun',
+    }),
+  );
+  expect(await phone.services.database.query('SELECT id FROM records')).toEqual(
+    [],
+  );
 });
