@@ -1,4 +1,5 @@
 import { waitUntil } from '../dev/testing/waitUntil';
+import { markRestored } from '../src/services/sync/syncTable';
 import {
   createLinkedPair,
   createSyncPhone,
@@ -328,6 +329,50 @@ test('deletes an entry on a phone that returns after 31 days', async () => {
   } finally {
     await ownServer.stop();
   }
+});
+
+describe('a record restored with its history on a phone that links later', () => {
+  let c;
+
+  beforeEach(async () => {
+    c = await createSyncPhone(server);
+    const { database, recordStore } = c.services;
+    await database.runTransaction(async transaction => {
+      for (const record of [journal, entry]) {
+        await recordStore.storeRecord(transaction, record);
+        await markRestored(transaction, record.id);
+      }
+    });
+  });
+
+  test('is not uploaded when the server has the same change', async () => {
+    await linkPhones(a, c);
+
+    expect(c.listRequests('POST /sync/blobs')).toEqual([]);
+  });
+
+  test('gives way to a later edit, with no conflict copy', async () => {
+    await a.editEntry(entry.id, 'rewritten');
+    await linkPhones(a, c);
+
+    await expectBodiesOnBoth(['rewritten']);
+  });
+
+  test('outlasts an earlier deletion', async () => {
+    await a.services.journals.deleteJournal(journal.id);
+    await linkPhones(a, c);
+
+    await expectBodiesOnBoth(['first']);
+    expect(await b.listJournalNames()).toEqual(['Personal']);
+  });
+
+  test('is deleted like any other once it has synced', async () => {
+    await linkPhones(a, c);
+    await a.services.entries.deleteEntry(entry.id);
+    await syncPhones([a, c]);
+
+    expect(await c.listBodies()).toEqual([]);
+  });
 });
 
 test('passes an edit on to a third phone', async () => {

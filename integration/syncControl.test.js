@@ -3,6 +3,7 @@ import {
   createLinkedPair,
   createSyncPhone,
   syncPhones,
+  writeEntries,
 } from './support/syncPhones';
 import { startTestServer } from './support/testServer';
 
@@ -133,6 +134,56 @@ describe('triggers', () => {
     await b.sync();
 
     await expect(waitForStatus(b, 'paused')).resolves.toBe(true);
+  });
+});
+
+test('syncs once a keychain error at start-up has passed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const phone = await createSyncedPhone();
+  const { keychain } = phone.adapters;
+  const { getItem } = keychain;
+  keychain.getItem = async name => {
+    if (name === 'link-answer') {
+      keychain.getItem = getItem;
+      throw new Error('The keychain is unavailable');
+    }
+    return getItem(name);
+  };
+  await phone.launch();
+  await waitUntil(() => keychain.getItem === getItem);
+
+  await waitUntil(() => {
+    phone.clock.advance(100);
+    return phone.getSyncState().status !== 'syncing';
+  });
+
+  expect(phone.getSyncState().status).toBe('synced');
+});
+
+describe('before an erase', () => {
+  test('finishes the upload in progress', async () => {
+    const { a, b, journal } = await createLinkedPair(server);
+    await writeEntries(a, journal.id, 700);
+
+    expect(await a.services.sync.prepareForErase()).toEqual({
+      unsentCount: 0,
+      memoCount: 0,
+    });
+    await a.services.session.signOutAndErase();
+    await b.sync();
+    expect(await b.listBodies()).toHaveLength(701);
+  });
+
+  test('counts the texts and memos that cannot be sent', async () => {
+    const { a, journal } = await createLinkedPair(server);
+    await a.goOffline();
+    await writeEntries(a, journal.id, 2);
+    await a.recordMemo(journal.id);
+
+    expect(await a.services.sync.prepareForErase()).toEqual({
+      unsentCount: 2,
+      memoCount: 1,
+    });
   });
 });
 

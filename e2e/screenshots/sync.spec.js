@@ -97,13 +97,18 @@ captureInVariants('settings', ALL_VARIANTS, async ({ phone, capture, t }) => {
     await capture(name, text);
   }
   await stubRoute(phone, '**/devices', () => ({ json: { devices: DEVICES } }));
+  await phone.page.route('**/account', async route => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), deviceCount: DEVICES.length };
+    await route.fulfill({ response, json });
+  });
   await phone.signIn({ plan: 'pro' });
   await phone.createJournal();
   await phone.tapButton(t('settings:title'));
   await captureSection('settings-off', OTHER_NAME);
   await getSwitch(phone, t('sync:switch')).click();
   await sync.requestSync();
-  await captureSection('settings-on', t('sync:recovery.singleDevice.title'));
+  await captureSection('settings-on', OTHER_NAME);
   await sync.store.setState({ status: 'syncing', progress: PROGRESS });
   await captureSection('settings-progress', t('sync:progress.download'));
   await sync.store.setState({
@@ -123,6 +128,7 @@ captureInVariants('settings', ALL_VARIANTS, async ({ phone, capture, t }) => {
   await capture('turn-off', t('sync:turnOff.title'));
   await phone.getText(t('sync:turnOff.delete')).click();
   await capture('delete-copy', t('sync:serverCopy.message'));
+  await phone.page.unrouteAll({ behavior: 'wait' });
 });
 
 captureInVariants('journals', ALL_VARIANTS, async ({ phone, capture, t }) => {

@@ -23,13 +23,20 @@ export function createLinkInvitation(services) {
   const linkCipher = createLinkCipher(services);
   const invitationItem = createLinkItem(keychain, 'link-invitation');
   const store = createStore(() => IDLE_STATE);
-  const runner = createLinkRunner(services, { advance, abandon });
+  const runner = createLinkRunner(services, { load, advance, abandon });
   /** The code whose key was sent, until the other device completes the link. */
   let sentCode = null;
 
   function showInvitation({ payload, expiresAt }) {
     const qrText = formatLinkPayload(payload);
     store.setState({ ...IDLE_STATE, status: 'showing', qrText, expiresAt });
+  }
+
+  async function load() {
+    await invitationItem.load();
+    if (invitationItem.getValue()) {
+      showInvitation(invitationItem.getValue());
+    }
   }
 
   async function discardInvitation(state) {
@@ -113,13 +120,7 @@ export function createLinkInvitation(services) {
     /** From now on the code releases nothing, whoever has seen it. */
     cancel: () => runner.runExclusive(() => discardInvitation()),
 
-    async start() {
-      await invitationItem.load();
-      if (invitationItem.getValue()) {
-        showInvitation(invitationItem.getValue());
-      }
-      runner.start();
-    },
+    start: runner.start,
 
     async stop() {
       await runner.stop();

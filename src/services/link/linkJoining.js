@@ -26,13 +26,22 @@ export function createLinkJoining(services) {
   const answerItem = createLinkItem(keychain, 'link-answer');
   const keyItem = createLinkItem(keychain, 'link-key');
   const store = createStore(() => IDLE_STATE);
-  const runner = createLinkRunner(services, { advance, abandon });
+  const runner = createLinkRunner(services, { load, advance, abandon });
   let scannedPayload = null;
   let isAnswerSent = false;
 
   const getStatus = () => store.getState().status;
   const setStatus = (status, state) =>
     store.setState({ ...IDLE_STATE, status, ...state });
+
+  async function load() {
+    await answerItem.load();
+    await keyItem.load();
+    isAnswerSent = false;
+    if (answerItem.getValue()) {
+      setStatus('waiting');
+    }
+  }
 
   async function removeItems() {
     await answerItem.remove();
@@ -121,7 +130,13 @@ export function createLinkJoining(services) {
 
   async function prepare(work) {
     setStatus('preparing');
-    await runner.runExclusive(() => work().catch(abandon));
+    try {
+      await runner.runExclusive(work);
+    } catch (error) {
+      setStatus('failed', { errorCode: getLinkErrorCode(error) });
+      // Resumes sync, if `work` had suspended it.
+      await runner.requestRun();
+    }
   }
 
   return {
@@ -157,10 +172,7 @@ export function createLinkJoining(services) {
     /** Runs before sync starts, which must not see a half-joined phone. */
     async start() {
       await sync.suspend();
-      await answerItem.load();
-      await keyItem.load();
-      isAnswerSent = false;
-      setStatus(answerItem.getValue() ? 'waiting' : 'idle');
+      setStatus('idle');
       runner.start();
     },
 

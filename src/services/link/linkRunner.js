@@ -20,25 +20,36 @@ export const getLinkErrorCode = error =>
 /**
  * Drives one side of the exchange. `advance(signal)` takes every step that is
  * possible now, and resolves to true if it waits for the other device.
- * `abandon(error)` follows a failure that no retry can mend.
+ * `abandon(error)` follows a failure that no retry can mend. `load()` reads the
+ * stored steps, once per session and before anything else.
  */
 export function createLinkRunner(
   { liveUpdates, connectivity, appState, clock },
-  { advance, abandon },
+  { load, advance, abandon },
 ) {
   const mutex = new Mutex();
   const timer = createTimer(clock);
   const task = createSerialTask('link', () => mutex.runExclusive(runSteps));
   /** Non-null while the session is signed in. */
   let abortController = null;
+  let isLoaded = false;
+
+  async function loadOnce() {
+    if (!isLoaded) {
+      await load();
+      isLoaded = true;
+    }
+  }
 
   async function runSteps() {
     if (!abortController) {
       return;
     }
+    const { signal } = abortController;
     timer.cancel();
     try {
-      if (await advance(abortController.signal)) {
+      await loadOnce();
+      if (await advance(signal)) {
         timer.schedule(task.request, POLL_INTERVAL_MS);
       }
     } catch (error) {
@@ -62,12 +73,13 @@ export function createLinkRunner(
 
     /** Runs `work` between two runs, then takes the steps that it made possible. */
     async runExclusive(work) {
-      await mutex.runExclusive(work);
+      await mutex.runExclusive(() => loadOnce().then(work));
       await task.request();
     },
 
     start() {
       abortController = new AbortController();
+      isLoaded = false;
       task.request();
     },
 

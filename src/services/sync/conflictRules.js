@@ -19,6 +19,14 @@ function compareCandidates(first, second) {
   );
 }
 
+/** True for two encryptions of one change, as a restore or a change of key leaves. */
+export const isSameChange = (first, second) =>
+  first.version === second.version &&
+  first.updatedAt === second.updatedAt &&
+  first.body === second.body &&
+  JSON.stringify(first.writerVersions) ===
+    JSON.stringify(second.writerVersions);
+
 /**
  * Decides between two `{record, nonce}` versions of which neither author had
  * seen the other. `displacedEntry` is the loser if its text needs a copy.

@@ -3,12 +3,13 @@ import { getMemo, removeMemo } from '../recording/memoTable';
 import { isTombstone } from '../records/recordSchemas';
 import { getRecordRow } from '../records/recordStore';
 import { getRowHistory, isDescendant } from '../records/writerVersions';
-import { resolveConflict } from './conflictRules';
+import { isSameChange, resolveConflict } from './conflictRules';
+import { isRestored } from './syncTable';
 
-/** True if `remote` would delete audio, which only this phone has. */
-async function isDeletingAudio(transaction, remote) {
-  const memo = isTombstone(remote) && (await getMemo(transaction, remote.id));
-  return Boolean(memo?.hasAudio);
+/** True if the deleting device cannot have known what this phone would lose. */
+async function isProtectedFromDeletion(transaction, id) {
+  const memo = await getMemo(transaction, id);
+  return memo?.hasAudio || isRestored(transaction, id);
 }
 
 /** What can remain at this point is the status of a memo whose audio expired. */
@@ -59,9 +60,12 @@ export function createRecordMerger({ recordStore, entryWriter }) {
     if (!local) {
       return { state: 'blocked', version: row.version };
     }
-    if (await isDeletingAudio(transaction, remote)) {
+    if (
+      isTombstone(remote) &&
+      (await isProtectedFromDeletion(transaction, id))
+    ) {
       await recordStore.saveRecord(transaction, local, remote);
-    } else if (isDescendant(remote, history)) {
+    } else if (isDescendant(remote, history) || isSameChange(remote, local)) {
       return acceptBlob(transaction, blob);
     } else {
       await mergeConflict(

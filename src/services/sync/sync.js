@@ -3,9 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { createSerialTask } from '../../utils/createSerialTask';
 import { createTimer } from '../../utils/createTimer';
 import { logError } from '../../utils/logError';
+import { listMemos } from '../recording/memoTable';
 import { createSyncEngine } from './syncEngine';
 import {
   countBlockedRecords,
+  countUnsentRecords,
   getCheckpoint,
   listPendingSizes,
 } from './syncTable';
@@ -166,6 +168,16 @@ export function createSync(services) {
         await engine.reset();
         await loadStatistics();
       });
+    },
+
+    /** Syncs if it can, then counts what erasing this phone would lose. */
+    async prepareForErase() {
+      await requestSync();
+      const memos = await listMemos(database);
+      return {
+        unsentCount: await countUnsentRecords(database),
+        memoCount: memos.filter(memo => memo.hasAudio).length,
+      };
     },
 
     /** Gives blocked records another try. */

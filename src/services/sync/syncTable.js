@@ -73,9 +73,29 @@ export async function saveOutcomes(transaction, outcomes) {
        iif(records.version IS value ->> 3, value ->> 2, 'pending')
      FROM json_each(?) LEFT JOIN records ON records.id = value ->> 0 WHERE true
      ON CONFLICT DO UPDATE
-       SET base_sequence = excluded.base_sequence, state = excluded.state`,
+       SET base_sequence = excluded.base_sequence, state = excluded.state,
+         is_restored = is_restored AND excluded.state <> 'synced'`,
     [JSON.stringify(items)],
   );
+}
+
+/**
+ * For a record that a backup brought in with its original history. Until it
+ * has synced, a tombstone does not delete it: the user asked to have it back.
+ */
+export async function markRestored(transaction, id) {
+  await transaction.query(
+    'UPDATE sync_records SET is_restored = 1 WHERE id = ?',
+    [id],
+  );
+}
+
+export async function isRestored(executor, id) {
+  const [row] = await executor.query(
+    'SELECT is_restored FROM sync_records WHERE id = ?',
+    [id],
+  );
+  return Boolean(row.is_restored);
 }
 
 /** Rows of `records` with their `base_sequence`, in the order of `ids`. */
@@ -107,6 +127,15 @@ export const countPendingRecords = executor => countRows(executor, PENDING_SQL);
 
 export const countBlockedRecords = executor =>
   countRows(executor, "FROM sync_records WHERE state = 'blocked'");
+
+/** Journals and texts whose current version the server is not known to hold. */
+export const countUnsentRecords = executor =>
+  countRows(
+    executor,
+    `FROM sync_records CROSS JOIN records USING (id)
+     WHERE state IN ('pending', 'blocked') AND NOT is_deleted
+       AND (has_text OR record_type = 'journal')`,
+  );
 
 /** The number of the server's blobs of which this phone holds a version. */
 export const countSharedRecords = executor =>
