@@ -76,7 +76,11 @@ export function EntryEditor({ initialEntry, journalId }) {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={[styles.details, isKeyboardOpen && styles.compactDetails]}
+        style={[
+          styles.details,
+          entry.memo && styles.memoDetails,
+          isKeyboardOpen && styles.compactDetails,
+        ]}
         contentContainerStyle={styles.detailsContent}
       >
         <EntryHeading entry={entry} journal={journal} onMove={onMove} />
@@ -129,6 +133,7 @@ function EntryBody({ draft, isReadOnly, isNew, hasMemo }) {
 
 const styles = StyleSheet.create({
   details: { flexGrow: 0, maxHeight: '65%' },
+  memoDetails: { maxHeight: '86%' },
   compactDetails: { maxHeight: '40%' },
   detailsContent: {
     gap: 12,
