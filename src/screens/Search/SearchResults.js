@@ -94,7 +94,7 @@ function MatchList({ searchQuery, query, journalId }) {
         </SectionLabel>
         {searchQuery.isFetching && (
           <ActivityIndicator
-            aria-label={t('searching')}
+            accessibilityLabel={t('searching')}
             color={colors.accent}
           />
         )}
