@@ -3,12 +3,16 @@
 use std::sync::Arc;
 
 use argon2::{
-    Argon2,
+    Argon2, Params,
     password_hash::{PasswordHasher, PasswordVerifier, phc::PasswordHash},
 };
 use tokio::sync::Semaphore;
 
-/// A hash takes 19 MiB and a core, so at most one per core runs at a time.
+/// OWASP's single-pass setting. glibc returns blocks over 32 MiB to the system when they are freed;
+/// with the library's default of 19 MiB, the heap grows by a gigabyte over a thousand sign-ins.
+const MEMORY_COST_KIB: u32 = 46 * 1024;
+
+/// A hash occupies its memory and a core, so at most one per core runs at a time.
 pub struct SecretHasher {
     permits: Arc<Semaphore>,
 }
@@ -21,7 +25,8 @@ impl SecretHasher {
     }
 
     pub async fn hash_secret(&self, secret: Vec<u8>) -> anyhow::Result<String> {
-        self.run_blocking(move || Ok(Argon2::default().hash_password(&secret)?.to_string()))
+        let argon2 = Argon2::from(Params::new(MEMORY_COST_KIB, 1, 1, None)?);
+        self.run_blocking(move || Ok(argon2.hash_password(&secret)?.to_string()))
             .await
     }
 

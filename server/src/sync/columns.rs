@@ -1,21 +1,20 @@
 //! Set-based storage of a batch of blobs.
 
 use chrono::{DateTime, Utc};
-use sea_orm::{ActiveEnum, ConnectionTrait, DatabaseTransaction, DbBackend, DbErr, Statement};
+use sea_orm::{
+    ActiveEnum, ColumnTrait, ConnectionTrait, DatabaseTransaction, DbBackend, DbErr, EntityTrait,
+    QueryFilter, Statement,
+};
 use uuid::Uuid;
 
 use super::blob::BlobWrite;
+use crate::entities::sync_blob;
 
-const UPSERT_BLOBS: &str = "
+const INSERT_BLOBS: &str = "
     INSERT INTO sync_blobs
         (account_id, stored_at, id, record_type, ciphertext, nonce, version, updated_at, deleted, sequence)
-    SELECT $1, $2, * FROM unnest(
-        $3::uuid[], $4::text[], $5::bytea[], $6::bytea[],
-        $7::integer[], $8::timestamptz[], $9::boolean[], $10::bigint[])
-    ON CONFLICT (account_id, id) DO UPDATE SET
-        stored_at = excluded.stored_at, record_type = excluded.record_type,
-        ciphertext = excluded.ciphertext, nonce = excluded.nonce, version = excluded.version,
-        updated_at = excluded.updated_at, deleted = excluded.deleted, sequence = excluded.sequence";
+    SELECT $1, $2, unnest($3::uuid[]), unnest($4::text[]), unnest($5::bytea[]), unnest($6::bytea[]),
+        unnest($7::integer[]), unnest($8::timestamptz[]), unnest($9::boolean[]), unnest($10::bigint[])";
 
 /// Rows as one array per column, so that a batch of any size is one prepared statement.
 #[derive(Default)]
@@ -48,12 +47,22 @@ impl BlobColumns {
         self.sequences.push(sequence);
     }
 
-    pub async fn upsert_rows(
+    /// Requires the account's lock, under which deleting and inserting is safe and is faster than
+    /// `ON CONFLICT`.
+    pub async fn store_rows(
         self,
         transaction: &DatabaseTransaction,
         account_id: Uuid,
+        replaced_ids: Vec<Uuid>,
         stored_at: DateTime<Utc>,
     ) -> Result<(), DbErr> {
+        if !replaced_ids.is_empty() {
+            sync_blob::Entity::delete_many()
+                .filter(sync_blob::Column::AccountId.eq(account_id))
+                .filter(sync_blob::Column::Id.eq_any(replaced_ids))
+                .exec(transaction)
+                .await?;
+        }
         let values = [
             account_id.into(),
             stored_at.into(),
@@ -69,7 +78,7 @@ impl BlobColumns {
         transaction
             .execute_raw(Statement::from_sql_and_values(
                 DbBackend::Postgres,
-                UPSERT_BLOBS,
+                INSERT_BLOBS,
                 values,
             ))
             .await?;

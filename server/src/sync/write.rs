@@ -39,7 +39,7 @@ pub async fn write_blobs(
     let stored_blobs = find_stored_blobs(&transaction, account.id, &items).await?;
 
     let mut results = Vec::with_capacity(items.len());
-    let mut columns = BlobColumns::default();
+    let (mut columns, mut replaced_ids) = (BlobColumns::default(), Vec::new());
     let (mut last_sequence, mut stored_bytes) = (account.last_sequence, account.stored_bytes);
     for BlobBatchItem { id, write } in items {
         let stored = stored_blobs.get(&id);
@@ -53,6 +53,7 @@ pub async fn write_blobs(
                     + stored.map_or(BLOB_OVERHEAD_BYTES, |stored| {
                         -i64::from(stored.ciphertext_bytes)
                     });
+                replaced_ids.extend(stored.map(|_| id));
                 columns.push_row(id, write, updated_at, last_sequence);
                 (BlobWriteStatus::Stored, Some(last_sequence))
             }
@@ -91,7 +92,9 @@ pub async fn write_blobs(
             account_id: account.id,
             device_id: session.device.id,
         };
-        columns.upsert_rows(&transaction, account.id, now).await?;
+        columns
+            .store_rows(&transaction, account.id, replaced_ids, now)
+            .await?;
         let mut account = account.into_active_model();
         account.last_sequence = Set(last_sequence);
         account.stored_bytes = Set(stored_bytes);
