@@ -130,6 +130,21 @@ describe('a phone with journals', () => {
     expect(b.listLooseFiles()).toHaveLength(1);
   });
 
+  test('keeps its old key until a recording in progress has ended', async () => {
+    const { recording, transcriptions, linkJoining } = b.services;
+    await transcriptions.stop();
+    await recording.start((await writeOwnJournal()).id);
+    b.adapters.recorder.captureAudio(5000);
+    await linkPhones(a, b);
+    expect(listKeyIds(b)).toHaveLength(2);
+
+    await recording.stop();
+    await linkJoining.requestRun();
+
+    const [memo] = await listMemos(b.services.database);
+    expect(listKeyIds(b)).toEqual([memo.keyId]);
+  });
+
   test('keeps one summary for a period, with its sources', async () => {
     const { id: journalId } = await b.createJournal();
     const { database, keyring, recordStore } = b.services;

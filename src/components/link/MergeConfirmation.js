@@ -14,16 +14,11 @@ const CONSEQUENCE_ICONS = {
 };
 
 /** Lists what joining the other account means for this one. */
-export function MergeConfirmation({ merge, onConfirm, onCancel }) {
+export function MergeConfirmation({ merge }) {
   const styles = useStyles();
   const { t } = useTranslation('link');
   return (
-    <EmptyState
-      icon={Merge}
-      title={t('merge.title')}
-      action={{ label: t('merge.confirm'), onPress: onConfirm }}
-      secondaryAction={{ label: t('common:cancel'), onPress: onCancel }}
-    >
+    <EmptyState icon={Merge} title={t('merge.title')}>
       <ListGroup style={styles.list}>
         {Object.entries(CONSEQUENCE_ICONS)
           .filter(([name]) => merge[name])

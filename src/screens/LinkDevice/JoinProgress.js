@@ -49,19 +49,10 @@ export function JoinProgress() {
   const { linkJoining } = useServices();
   const { status, merge, progress, errorCode } = useStore(linkJoining.store);
   const reset = useActionMutation({ mutationFn: () => linkJoining.reset() });
-  const confirmation = useActionMutation({
-    mutationFn: () => linkJoining.confirmMerge(),
-  });
 
   switch (status) {
     case 'confirming':
-      return (
-        <MergeConfirmation
-          merge={merge}
-          onConfirm={confirmation.mutate}
-          onCancel={reset.mutate}
-        />
-      );
+      return <MergeConfirmation merge={merge} />;
     case 'waiting':
       return (
         <WaitingState

@@ -10,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useIsSyncIncluded } from '../../hooks/useSync';
 import { logError } from '../../utils/logError';
 import { JoinProgress } from './JoinProgress';
+import { MergeButtons } from './MergeButtons';
 import { ScanCodePane } from './ScanCodePane';
 import { ShowCodePane } from './ShowCodePane';
 
@@ -49,7 +50,7 @@ export function LinkDeviceScreen() {
     joiningStatus === 'idle' ? <ScanCodePane /> : <JoinProgress />;
 
   return (
-    <Screen>
+    <Screen footer={joiningStatus === 'confirming' && <MergeButtons />}>
       <ScreenHeader title={t('title')} />
       {isChoosing && (
         <SegmentedControl
