@@ -20,15 +20,15 @@ export function MergeConfirmation({ merge }) {
   return (
     <EmptyState icon={Merge} title={t('merge.title')}>
       <ListGroup style={styles.list}>
+        <ListRow
+          leading={<IconSquare icon={ShieldAlert} tone="warning" />}
+          title={t('merge.warning')}
+        />
         {Object.entries(CONSEQUENCE_ICONS)
           .filter(([name]) => merge[name])
           .map(([name, icon]) => (
             <ListRow key={name} icon={icon} title={t(`merge.${name}`)} />
           ))}
-        <ListRow
-          leading={<IconSquare icon={ShieldAlert} tone="warning" />}
-          title={t('merge.warning')}
-        />
       </ListGroup>
     </EmptyState>
   );
