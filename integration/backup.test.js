@@ -69,13 +69,13 @@ test('adds no duplicate when a restored phone is linked', async () => {
 
 test('does not replace a later edit on a linked phone', async () => {
   const { a, entry, bytes } = await createBackedUpPair();
-  await a.editEntry(entry.id, 'first, continued');
+  await a.editEntry(entry.id, 'rewritten');
   const newPhone = await createSyncPhone(server);
 
   await restoreBytes(newPhone, bytes);
   await linkPhones(a, newPhone);
 
-  await expectSynced([a, newPhone], ['first, continued']);
+  await expectSynced([a, newPhone], ['rewritten']);
 });
 
 test('syncs a deletion made after the restore', async () => {

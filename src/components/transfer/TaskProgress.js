@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyleHook } from '../../theme';
 import { EmptyState, ProgressBar, Screen, Text } from '../common';
@@ -6,6 +8,14 @@ import { EmptyState, ProgressBar, Screen, Text } from '../common';
 export function TaskProgress({ icon, title, task }) {
   const { t } = useTranslation('transfer');
   const styles = useStyles();
+  const navigation = useNavigation();
+
+  // Leaving cancels the task, and a swipe anywhere on the screen can leave.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
   return (
     <Screen>
       <EmptyState

@@ -2,9 +2,11 @@ import Archive from 'lucide-react-native/icons/archive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   AccentTitle,
   Button,
+  Footnote,
   ListGroup,
   ListRow,
   PageTitle,
@@ -31,9 +33,17 @@ export function BackupForm({
   const lastBackupDate = useLastBackupDate();
   return (
     <Screen
+      footerStyle={isNewCode && styles.switchFooter}
       footer={
         <>
-          {lastBackupDate && (
+          {isNewCode && (
+            <SwitchRow
+              title={t('code.confirm')}
+              isOn={isCodeSaved}
+              onChange={onCodeSavedChange}
+            />
+          )}
+          {!isNewCode && lastBackupDate && (
             <Text variant="caption" color="textSecondary" align="center">
               {t('lastBackup', { date: formatDate(lastBackupDate) })}
             </Text>
@@ -53,15 +63,9 @@ export function BackupForm({
         subtitle={t('subtitle')}
       />
       <RecoveryCodeCard code={code} isNew={isNewCode} />
-      <ListGroup footnote={t('code.warning')}>
-        {isNewCode ? (
-          <SwitchRow
-            icon={KeyRound}
-            title={t('code.confirm')}
-            isOn={isCodeSaved}
-            onChange={onCodeSavedChange}
-          />
-        ) : (
+      <Footnote icon={KeyRound}>{t('code.warning')}</Footnote>
+      {!isNewCode && (
+        <ListGroup>
           <ListRow
             icon={RefreshCw}
             title={t('code.replace')}
@@ -69,8 +73,10 @@ export function BackupForm({
             hasChevron={false}
             onPress={onReplaceCode}
           />
-        )}
-      </ListGroup>
+        </ListGroup>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ switchFooter: { gap: 0, paddingTop: 0 } });

@@ -63,6 +63,6 @@ const useStyles = createStyleHook(
       borderRadius: radii.icon,
       backgroundColor: colors.background,
     },
-    characters: { letterSpacing: 1 },
+    characters: { letterSpacing: 0.5 },
   }),
 );

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Card, Icon, JournalIcon, Text } from '../../components/common';
 import { JournalPill } from '../../components/journals/JournalPill';
 import { useOverlay } from '../../context/OverlayContext';
-import { useFormatter } from '../../hooks/useFormatter';
 import { getInkColor } from '../../services/pdf/bookStyles';
 import { applyAlpha, createStyleHook } from '../../theme';
 
@@ -13,8 +12,7 @@ export function BookCard({ journal, journals, description, onSelect }) {
   const { t } = useTranslation('pdf');
   const styles = useStyles();
   const { showActionSheet } = useOverlay();
-  const { formatDateRange } = useFormatter();
-  const { entryCount, firstDate, lastDate, paperName } = description;
+  const { entryCount, paperName } = description;
 
   function showJournals() {
     showActionSheet({
@@ -47,11 +45,6 @@ export function BookCard({ journal, journals, description, onSelect }) {
         <Text variant="heading">
           {t('common:entryCount', { count: entryCount })}
         </Text>
-        {firstDate && (
-          <Text variant="caption" color="textSecondary">
-            {formatDateRange(firstDate, lastDate)}
-          </Text>
-        )}
         <Text variant="caption" color="textSecondary">
           {t(`paper.${paperName}`)}
         </Text>

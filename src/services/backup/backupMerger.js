@@ -1,21 +1,12 @@
+import { getRecordRow } from '../records/recordStore';
+import { getRowHistory, isDescendant } from '../records/writerVersions';
 import { listPeriodRows } from '../summaries/summaryRows';
+import { markRestored } from '../sync/syncTable';
 import { getArrivalTime, getLiveRow } from '../transfer/recordRows';
+import { createRestoration, hasSeenText } from './textHistory';
 
-/**
- * True if `record` was written over the content of `ancestor`. Unlike sync's
- * `isDescendant`, it ignores that a restore added its phone to either vector.
- */
-function isLaterEdit(record, ancestor) {
-  const { version, writerVersions } = ancestor;
-  return (
-    record.version > version &&
-    Object.keys(writerVersions).some(
-      writerId =>
-        writerVersions[writerId] === version &&
-        record.writerVersions[writerId] >= version,
-    )
-  );
-}
+const isSameJournal = (first, second) =>
+  ['name', 'icon', 'color'].every(field => first[field] === second[field]);
 
 /**
  * Merges the records of one backup, in the file's order, into this phone's.
@@ -30,53 +21,53 @@ export function createBackupMerger({
   /** From a summary's id in the backup to its id under this phone's key. */
   const summaryIds = new Map();
 
-  const isSameJournal = (first, second) =>
-    ['name', 'icon', 'color'].every(field => first[field] === second[field]);
+  /**
+   * Keeps the record's own history where it can, so that a later edit on a
+   * linked phone simply replaces it. Over a tombstone it needs a new version.
+   */
+  async function writeRecord(transaction, record) {
+    const row = await getRecordRow(transaction, record.id);
+    if (!row || isDescendant(record, getRowHistory(row))) {
+      await recordStore.storeRecord(transaction, record);
+      await markRestored(transaction, record.id);
+      return;
+    }
+    const version = Math.max(row.version, record.version) + 1;
+    const restoration = createRestoration(record, version);
+    await recordStore.saveRecord(
+      transaction,
+      { ...record, restoration },
+      record,
+    );
+  }
 
   async function mergeJournal(transaction, journal) {
     const row = await getLiveRow(transaction, journal.id);
     const local = row && recordStore.decryptRow(row);
     const isOutdated =
-      local && isLaterEdit(journal, local) && !isSameJournal(journal, local);
+      local && !isSameJournal(journal, local) && hasSeenText(journal, local);
     if (row && !isOutdated) {
       return 'unchanged';
     }
     const createdAt =
       local?.createdAt ??
       (await getArrivalTime(transaction, journal.createdAt));
-    await recordStore.saveRecord(
-      transaction,
-      { ...journal, createdAt },
-      journal,
-    );
+    await writeRecord(transaction, { ...journal, createdAt });
     return row ? 'updated' : 'added';
-  }
-
-  // The entry keeps its version, so a later edit on a linked phone still wins.
-  // Its vector gains this phone, so no earlier deletion applies to it.
-  async function saveEntry(transaction, entry) {
-    await journals.restoreJournalIfAbsent(transaction, entry.journalId);
-    await recordStore.saveRecord(transaction, entry, {
-      version: entry.version - 1,
-      writerVersions: entry.writerVersions,
-    });
   }
 
   async function mergeEntry(transaction, entry) {
     const row = await getLiveRow(transaction, entry.id);
-    if (!row) {
-      await saveEntry(transaction, entry);
-      return 'added';
+    const local = row && recordStore.decryptRow(row);
+    if (local && (local.body === entry.body || hasSeenText(local, entry))) {
+      return 'unchanged';
     }
-    const local = recordStore.decryptRow(row);
-    if (local && local.body !== entry.body && isLaterEdit(entry, local)) {
-      await saveEntry(transaction, entry);
-      return 'updated';
+    if (!row || (local && hasSeenText(entry, local))) {
+      await journals.restoreJournalIfAbsent(transaction, entry.journalId);
+      await writeRecord(transaction, entry);
+      return row ? 'updated' : 'added';
     }
-    if (
-      local &&
-      (local.body.includes(entry.body) || isLaterEdit(local, entry))
-    ) {
+    if (local?.body.includes(entry.body)) {
       return 'unchanged';
     }
     // Both sides changed the text, or this phone's version is unreadable.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { joinParagraphs } from '../../utils/text';
+import { formatTimeZone } from '../../utils/timeZones';
 import { convertMarkdown, escapeMarkdown, unescapeMarkdown } from './markdown';
-import { formatTimeZone } from './timeZones';
 
 const EARLIEST_TIME = Date.UTC(1600, 0);
 const LATEST_TIME = Date.UTC(9999, 0);

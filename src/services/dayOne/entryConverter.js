@@ -1,9 +1,9 @@
 import { v4 } from 'uuid';
 import { AppError } from '../../utils/AppError';
 import { toLocalDate } from '../../utils/localDate';
+import { createOffsetResolver } from '../../utils/timeZones';
 import { digestText } from '../crypto/digestText';
 import { parseDayOneEntry } from './dayOneEntry';
-import { createOffsetResolver } from './timeZones';
 
 const HEX_UUID = /^[0-9a-f]{32}$/i;
 

@@ -40,7 +40,7 @@ export function createBookRenderer({ t, formatter }) {
     const time = formatter.formatTime(entry.createdAt, entry.utcOffsetMinutes);
     return [
       time,
-      entry.kind === 'voice' && t('book.voice'),
+      entry.kind === 'voice' && t('entries:status.voiceMemo'),
       entry.conflictOf && t('entries:status.conflictCopy'),
     ]
       .filter(Boolean)

@@ -18,6 +18,8 @@ export function createTask({ signal, onProgress } = {}) {
   let reportedPercent = 0;
 
   return {
+    signal,
+
     /** Call between steps. Throws `cancelled` once `signal` has aborted. */
     async yieldOrCancel() {
       await timeSlice.yieldIfExpired();

@@ -5,7 +5,7 @@ import { generateId } from '../crypto/ids';
 const FREE_SPACE_MARGIN_BYTES = 16 * 1024 * 1024;
 
 /** The temporary files through which journals leave the phone and arrive on it. */
-export function createTransferFiles({ files, shareSheet, crypto }) {
+export function createTransferFiles({ files, shareSheet, appState, crypto }) {
   async function assertFreeSpace(byteCount) {
     const freeByteCount = await files.getFreeByteCount();
     if (freeByteCount < byteCount + FREE_SPACE_MARGIN_BYTES) {
@@ -33,6 +33,23 @@ export function createTransferFiles({ files, shareSheet, crypto }) {
     }
   }
 
+  /** iOS cannot show the share sheet in the background, and never says so. */
+  function waitUntilActiveOrAborted(signal) {
+    return new Promise(resolve => {
+      const unsubscribe = appState.subscribe(resolveIfDone);
+      signal?.addEventListener('abort', resolveIfDone);
+      resolveIfDone();
+
+      function resolveIfDone() {
+        if (appState.getState() === 'active' || signal?.aborted) {
+          unsubscribe();
+          signal?.removeEventListener('abort', resolveIfDone);
+          resolve();
+        }
+      }
+    });
+  }
+
   /**
    * Offers the file that `writeFile(path)` creates in the share sheet, and then
    * removes it. Resolves to the result of `writeFile`, with `isShared`.
@@ -40,8 +57,9 @@ export function createTransferFiles({ files, shareSheet, crypto }) {
   function shareNewFile({ name, mimeType, task }, writeFile) {
     return withTemporaryPath(name, async path => {
       const result = await writeFile(path);
-      await task.yieldOrCancel();
       task.reportProgress(1, 1);
+      await waitUntilActiveOrAborted(task.signal);
+      await task.yieldOrCancel();
       const isShared = await shareSheet.shareFile({ path, mimeType });
       return { ...result, isShared };
     });

@@ -61,6 +61,23 @@ test('shares nothing after Cancel', async () => {
   expect(getSharedFile(phone)).toBeUndefined();
 });
 
+test('turns off the back swipe while it works', async () => {
+  const { adapters } = await openExport();
+  adapters.pdf.createFile = () => new Promise(() => {});
+  await screen.findByText('US Letter pages');
+  await pressButton('Export PDF');
+  await screen.findByRole('progressbar');
+  const countLockedScreens = () =>
+    screen.container.queryAll(node => node.props.gestureEnabled === false)
+      .length;
+  const countWhileRunning = countLockedScreens();
+
+  await pressButton('Cancel');
+
+  await screen.findByText('US Letter pages');
+  expect([countWhileRunning, countLockedScreens()]).toEqual([1, 0]);
+});
+
 test('says so when printing fails', async () => {
   const { adapters } = await openExport();
   adapters.pdf.createFile = () => Promise.reject(new Error('timeout'));

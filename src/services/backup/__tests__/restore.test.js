@@ -174,6 +174,53 @@ describe('over existing entries', () => {
   });
 });
 
+describe('over a deletion', () => {
+  let entry;
+  let olderBytes;
+  let newerBytes;
+
+  beforeEach(async () => {
+    entry = await source.writeEntry(journal.id, 'Monday.');
+    olderBytes = await createBackupBytes(source);
+    await changeRecord(source, entry.id, { body: 'Tuesday, really.' });
+    newerBytes = await createBackupBytes(source);
+    await source.services.journals.deleteJournal(journal.id);
+  });
+
+  test('takes the text of a newer backup after an older one', async () => {
+    await restoreBytes(source, olderBytes);
+    await restoreBytes(source, newerBytes);
+    expect(await listBodies(source)).toEqual(['Tuesday, really.']);
+  });
+
+  test('keeps the text of a newer backup after an older one', async () => {
+    await restoreBytes(source, newerBytes);
+    await restoreBytes(source, olderBytes);
+    expect(await listBodies(source)).toEqual(['Tuesday, really.']);
+  });
+
+  test('keeps both texts when the older one was edited in between', async () => {
+    await restoreBytes(source, olderBytes);
+    await changeRecord(source, entry.id, { body: 'Edited' });
+    await restoreBytes(source, newerBytes);
+    expect(await listBodies(source)).toEqual(['Edited', 'Tuesday, really.']);
+  });
+
+  test('keeps an edit when the same backup is restored again', async () => {
+    await restoreBytes(source, olderBytes);
+    await changeRecord(source, entry.id, { body: 'Edited' });
+    await restoreBytes(source, olderBytes);
+    expect(await listBodies(source)).toEqual(['Edited']);
+  });
+
+  test('does not carry the older text over the newer on another phone', async () => {
+    await restoreBytes(target, newerBytes);
+    await restoreBytes(source, olderBytes);
+    await transferBackup();
+    expect(await listBodies(target)).toEqual(['Tuesday, really.']);
+  });
+});
+
 describe('summaries', () => {
   const day = getPeriod('daily', '2026-01-06');
   const week = getPeriod('weekly', '2026-01-06');
