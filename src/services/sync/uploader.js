@@ -56,11 +56,11 @@ export function createUploader({
   recordMerger,
 }) {
   /** Encodes the rows that can be sent, and blocks the others. */
-  async function prepareWrites(rows) {
-    const timeSlice = createTimeSlice();
+  async function prepareWrites(rows, timeSlice) {
     const writes = [];
     const outcomes = [];
     for (const row of rows) {
+      await timeSlice.yieldIfExpired();
       if (
         row.ciphertext.length <= MAX_BLOB_BYTES &&
         recordStore.isReadable(row)
@@ -70,7 +70,6 @@ export function createUploader({
         const { id, version, base_sequence: sequence } = row;
         outcomes.push({ id, sequence, version, state: 'blocked' });
       }
-      await timeSlice.yieldIfExpired();
     }
     await saveOutcomes(database, outcomes);
     return writes;
@@ -125,10 +124,12 @@ export function createUploader({
       const totalCount = await countPendingRecords(database);
       let completedCount = 0;
       let nonces = null;
+      const timeSlice = createTimeSlice();
       while (completedCount < totalCount) {
+        await timeSlice.yieldIfExpired();
         onProgress({ direction: 'upload', completedCount, totalCount });
         const rows = await database.runTransaction(listBatchRows);
-        const writes = await prepareWrites(rows);
+        const writes = await prepareWrites(rows, timeSlice);
         nonces = writes.map(write => write.nonce);
         const isStored =
           writes.length === 0 || (await sendWrites(writes, signal));
