@@ -57,7 +57,7 @@ const useStyles = createStyleHook(
     groups: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     group: {
       flexGrow: 1,
-      flexBasis: isLargeText ? '100%' : '30%',
+      flexBasis: isLargeText ? '45%' : '30%',
       alignItems: 'center',
       paddingVertical: 10,
       borderRadius: radii.icon,

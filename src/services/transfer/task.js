@@ -1,6 +1,9 @@
 import { AppError } from '../../utils/AppError';
 import { createTimeSlice } from '../../utils/createTimeSlice';
 
+// Shared, so that one task following another does not double a block.
+const timeSlice = createTimeSlice();
+
 /**
  * @typedef {object} TaskOptions
  * @property {AbortSignal} [signal]
@@ -14,7 +17,6 @@ import { createTimeSlice } from '../../utils/createTimeSlice';
  * @param {TaskOptions} [options]
  */
 export function createTask({ signal, onProgress } = {}) {
-  const timeSlice = createTimeSlice();
   let reportedPercent = 0;
 
   return {
