@@ -10,18 +10,26 @@ const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
  * Builds the server's dev entry and resolves to the path of the binary.
  * `DEV_SERVER_BINARY` names a binary to use without building.
  */
-async function buildServer() {
+async function buildServer({ isRelease = false } = {}) {
   if (process.env.DEV_SERVER_BINARY) {
     return process.env.DEV_SERVER_BINARY;
   }
-  await runProcess('cargo', ['build', '--example', 'dev-server'], {
-    cwd: SERVER_DIRECTORY,
-  });
+  await runProcess(
+    'cargo',
+    ['build', '--example', 'dev-server', ...(isRelease ? ['--release'] : [])],
+    {
+      cwd: SERVER_DIRECTORY,
+    },
+  );
   const targetDirectory = path.resolve(
     SERVER_DIRECTORY,
     process.env.CARGO_TARGET_DIR ?? 'target',
   );
-  return path.join(targetDirectory, 'debug/examples/dev-server');
+  return path.join(
+    targetDirectory,
+    isRelease ? 'release' : 'debug',
+    'examples/dev-server',
+  );
 }
 
 /**

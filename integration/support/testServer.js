@@ -5,10 +5,10 @@ import { createSignedInPhone } from '../../dev/testing/phone';
 import { createTestClock } from '../../dev/testing/testClock';
 
 /** The server's dev entry on a database of its own. Call `stop` when done. */
-export async function startTestServer({ environment } = {}) {
+export async function startTestServer({ environment, isRelease } = {}) {
   const database = await createTestDatabase();
   const options = {
-    binaryPath: await buildServer(),
+    binaryPath: await buildServer({ isRelease }),
     databaseUrl: database.url,
     environment,
   };

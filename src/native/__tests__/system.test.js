@@ -62,8 +62,10 @@ test.each([
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
-test('gives a positive UTC offset east of UTC', () => {
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(-480);
+test('takes the UTC offset from the current zone, not from the cache of Date', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValueOnce({ timeZone: 'Asia/Shanghai' });
 
   expect(createClock().getUtcOffsetMinutes(0)).toBe(480);
 });
