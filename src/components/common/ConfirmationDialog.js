@@ -28,6 +28,20 @@ export function ConfirmationDialog({
         aria-label={title}
         style={styles.panel}
         contentStyle={styles.content}
+        footer={
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onClose(true)}
+            />
+            <Button
+              label={cancelLabel ?? t('cancel')}
+              variant="plain"
+              onPress={() => onClose(false)}
+            />
+          </View>
+        }
       >
         <IconSquare icon={icon ?? TONE_ICONS[tone]} tone={tone} size={52} />
         <Text
@@ -43,18 +57,6 @@ export function ConfirmationDialog({
             {message}
           </Text>
         )}
-        <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => onClose(true)}
-          />
-          <Button
-            label={cancelLabel ?? t('cancel')}
-            variant="plain"
-            onPress={() => onClose(false)}
-          />
-        </View>
       </ModalPanel>
     </Overlay>
   );
@@ -66,8 +68,12 @@ const useStyles = createStyleHook(({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.xl,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
   },
   title: { marginTop: spacing.xs },
-  actions: { alignSelf: 'stretch', gap: spacing.xs, marginTop: spacing.md },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
 }));

@@ -1,8 +1,14 @@
 import { ScrollView, View } from 'react-native';
 import { createStyleHook } from '../../theme';
 
-/** The surface of a dialog or an action sheet; its content scrolls when it overflows. */
-export function ModalPanel({ contentStyle, style, children, ...props }) {
+/** The surface of a dialog or an action sheet; its content scrolls above `footer`. */
+export function ModalPanel({
+  contentStyle,
+  footer,
+  style,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   return (
     <View aria-modal style={[styles.panel, style]} {...props}>
@@ -12,6 +18,7 @@ export function ModalPanel({ contentStyle, style, children, ...props }) {
       >
         {children}
       </ScrollView>
+      {footer}
     </View>
   );
 }
