@@ -44,6 +44,8 @@ const nodeConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each test file leaves its module graph in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeConfig,
