@@ -2,7 +2,7 @@ import { getPeriod } from '../../src/services/summaries/periods';
 import { createSignedInPhone } from './phone';
 
 /** The fields that date an entry at noon UTC on `localDate`. */
-export const getDateFields = localDate => ({
+const getDateFields = localDate => ({
   localDate,
   createdAt: Date.parse(`${localDate}T12:00:00Z`),
   utcOffsetMinutes: 0,
