@@ -86,6 +86,31 @@ describe('a server restored from a backup', () => {
   });
 });
 
+test('delivers an edit made during a database outage without being asked', async () => {
+  const a = await createSyncPhone(server, { plan: 'pro' });
+  const b = await createSyncPhone(server);
+  const journal = await a.createJournal();
+  await linkPhones(a, b);
+  const name = new URL(server.database.url).pathname.slice(1);
+  await runMaintenanceQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await runMaintenanceQuery(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}'`,
+  );
+  await a.writeEntry(journal.id, 'during the outage');
+  await waitUntil(() =>
+    ['failed', 'offline'].includes(a.getSyncState().status),
+  );
+
+  await runMaintenanceQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  await waitUntil(async () => {
+    [a, b].forEach(phone => phone.clock.advance(10_000));
+    await Promise.all([a, b].map(phone => phone.services.sync.waitUntilIdle()));
+    return (await b.listBodies()).length > 0;
+  });
+
+  expect(await b.listBodies()).toEqual(['during the outage']);
+});
+
 describe('two instances on one database', () => {
   let a, b, journal, secondInstance;
 
