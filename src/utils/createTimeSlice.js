@@ -1,14 +1,14 @@
-const SLICE_MS = 20;
+const DEFAULT_SLICE_MS = 20;
 
 /**
  * Keeps bulk work from blocking the interface. It measures processor work, so
  * it uses real time and not the injected clock.
  */
-export function createTimeSlice() {
+export function createTimeSlice(sliceMs = DEFAULT_SLICE_MS) {
   let startedAt = performance.now();
   return {
     async yieldIfExpired() {
-      if (performance.now() - startedAt >= SLICE_MS) {
+      if (performance.now() - startedAt >= sliceMs) {
         await new Promise(resolve => setTimeout(resolve, 0));
         startedAt = performance.now();
       }

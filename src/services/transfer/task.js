@@ -1,8 +1,11 @@
 import { AppError } from '../../utils/AppError';
 import { createTimeSlice } from '../../utils/createTimeSlice';
 
+/** Short, because one step of compressing or parsing adds to it. */
+const SLICE_MS = 8;
+
 // Shared, so that one task following another does not double a block.
-const timeSlice = createTimeSlice();
+const timeSlice = createTimeSlice(SLICE_MS);
 
 /**
  * @typedef {object} TaskOptions
