@@ -160,6 +160,7 @@ captureInVariants('source states', VARIANTS, async ({ phone, capture }) => {
   await phone.tapButton(/^Work/);
   await phone.tapButton('Summarize');
   await chooseOption(phone, 'Weekly');
+  await phone.getText('1 source is out of date').first().waitFor();
   await scrollToCenter(phone, 'Already summarized');
   await capture('summarize-stale-sources', '1 source is out of date');
 
