@@ -43,7 +43,7 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
         remaining: quota.remainingCount,
         count: quota.limit,
       }),
-      button: { isDisabled: refusalCode === 'offline' },
+      button: { isDisabled: isPlanLoading || refusalCode === 'offline' },
       // The full notice may be scrolled out of view.
       notice: listPlanNotices(t, plan, sourceType)[0],
     };
@@ -69,9 +69,7 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
       <Button
         icon={Sparkles}
         label={t('form.generate')}
-        onPress={() =>
-          !isPlanLoading && generation.generateSummary({ period, sourceType })
-        }
+        onPress={() => generation.generateSummary({ period, sourceType })}
         {...button}
       />
     </>
