@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { GLOBALLY_HANDLED_CODES } from '../../constants/errorCodes';
 import { createSerialTask } from '../../utils/createSerialTask';
 import { createTimer } from '../../utils/createTimer';
 import { getMetadata, setMetadata } from '../database/metadata';
@@ -6,13 +7,6 @@ import { getMetadata, setMetadata } from '../database/metadata';
 const METADATA_NAME = 'account';
 const MIN_REFRESH_DELAY_MS = 60_000;
 const MAX_REFRESH_DELAY_MS = 3600_000;
-/** Failures that the session and connectivity services already act on. */
-const HANDLED_CODES = [
-  'offline',
-  'unauthorized',
-  'device_revoked',
-  'account_gone',
-];
 
 /** The server's view of the plan, limits and usage, cached for offline use. */
 export function createAccount({
@@ -71,7 +65,7 @@ export function createAccount({
     try {
       await refresh();
     } catch (error) {
-      if (isStarted && !HANDLED_CODES.includes(error.code)) {
+      if (isStarted && !GLOBALLY_HANDLED_CODES.includes(error.code)) {
         throw error;
       }
     } finally {

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { GLOBALLY_HANDLED_CODES } from '../../constants/errorCodes';
 import { createSerialTask } from '../../utils/createSerialTask';
 import { createTimer } from '../../utils/createTimer';
 import { logError } from '../../utils/logError';
@@ -15,14 +16,7 @@ import {
 const FIRST_RETRY_DELAY_MS = 2000;
 /** Also the longest wait for a change whose notification was lost. */
 const POLL_INTERVAL_MS = 5 * 60_000;
-/** Failures that the session and connectivity services already show. */
-const SILENT_CODES = [
-  'cancelled',
-  'offline',
-  'unauthorized',
-  'device_revoked',
-  'account_gone',
-];
+const SILENT_CODES = [...GLOBALLY_HANDLED_CODES, 'cancelled'];
 
 const INITIAL_STATE = {
   /** @type {'off' | 'paused' | 'offline' | 'syncing' | 'failed' | 'synced'} */

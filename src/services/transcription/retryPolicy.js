@@ -1,3 +1,5 @@
+import { GLOBALLY_HANDLED_CODES } from '../../constants/errorCodes';
+
 const SECOND_MS = 1000;
 const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 120 * SECOND_MS];
 const BLOCKED_DELAY_MS = 60 * SECOND_MS;
@@ -8,13 +10,10 @@ const PERMANENT_CODES = ['audio_unreadable', 'no_speech'];
 const PLAN_CODES = ['quota_exceeded', 'recording_too_long'];
 /** Failures that say nothing about the recording, and so use no retry. */
 const CONNECTION_CODES = [
-  'offline',
+  ...GLOBALLY_HANDLED_CODES,
   'cancelled',
   'rate_limited',
   'service_unavailable',
-  'unauthorized',
-  'device_revoked',
-  'account_gone',
 ];
 
 export const QUEUED_FIELDS = {
