@@ -1,4 +1,5 @@
 import { createJournalDriver } from '../dev/testing/journalDriver';
+import { createSyncPhone, failConnection } from './support/syncPhones';
 import { startTestServer } from './support/testServer';
 
 const ENTRIES = {
@@ -73,4 +74,20 @@ test('a refusal over the quota leaves the previous summary', async () => {
     details: { limit: 1, used: 1 },
   });
   expect(await journal.getSummary(id)).toMatchObject({ body, version: 1 });
+});
+
+test('charges once for a summary whose reply was lost before a restart', async () => {
+  const phone = await createSyncPhone(server);
+  const journal = createJournalDriver(phone, (await phone.createJournal()).id);
+  await journal.writeEntry('2026-12-01', ENTRIES['2026-12-01']);
+  phone.interceptOnce('POST /summaries', ({ send }) =>
+    send().then(failConnection),
+  );
+  await journal.summarize('daily', '2026-12-01').catch(() => {});
+  const { account } = await phone.launch();
+
+  const summary = await journal.summarize('daily', '2026-12-01');
+
+  expect(summary.body).toContain('slept');
+  expect((await account.refresh()).usage.summaries).toBe(1);
 });

@@ -5,10 +5,12 @@ use axum::{
     extract::{DefaultBodyLimit, State},
 };
 use garde::Validate;
+use hmac::Mac;
 use hushleaf_summarizer::{self as summarizer, MAX_INPUT_CHARACTERS, SummaryError};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
 
 use crate::{
     auth::Session,
@@ -37,6 +39,7 @@ enum SummaryLevel {
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
 #[garde(allow_unvalidated)]
 struct SummaryRequest {
     level: SummaryLevel,
@@ -46,6 +49,19 @@ struct SummaryRequest {
     /// The language to write in. If it is omitted or unsupported, the dominant language of
     /// `texts` is used.
     language: Option<String>,
+    /// A random id. Resending it with the same `texts` within 24 hours is neither charged nor
+    /// refused.
+    request_id: Option<Uuid>,
+}
+
+/// A request without an id matches no other.
+fn compute_request_digest(state: &AppState, account_id: Uuid, request: &SummaryRequest) -> Vec<u8> {
+    let mut digest = state.digest_key.start_digest("summary", account_id);
+    digest.update(request.request_id.unwrap_or_else(Uuid::new_v4).as_bytes());
+    for text in &request.texts {
+        digest.update(text.as_bytes());
+    }
+    digest.finalize().into_bytes().to_vec()
 }
 
 #[derive(Serialize, ToSchema)]
@@ -82,7 +98,9 @@ async fn create_summary(
         SummaryLevel::Monthly => summarizer::Level::Monthly,
     };
 
-    let reservation = Reservation::acquire(&state, account.id, Resource::Summary, None).await?;
+    let request_digest = compute_request_digest(&state, account.id, &request);
+    let reservation =
+        Reservation::acquire(&state, account.id, Resource::Summary, &request_digest).await?;
     let summary = reservation
         .hold_during(state.summarizer.summarize(level, request.texts, language))
         .await?;

@@ -22,11 +22,11 @@ export function getSummaryTimeoutMs(texts) {
 }
 
 export const createSummariesApi = http => ({
-  createSummary: ({ level, texts, signal }) =>
+  createSummary: ({ level, texts, requestId, signal }) =>
     http.request({
       method: 'post',
       url: PATHS.summaries,
-      data: { level, texts },
+      data: { level, texts, requestId },
       signal,
       schema: Summary,
       timeout: getSummaryTimeoutMs(texts),

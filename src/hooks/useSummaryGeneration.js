@@ -6,17 +6,10 @@ import { useOverlay } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { getPeriodKey } from '../services/summaries/periods';
 import { getSummaryQuota } from '../services/summaries/summarizer';
+import { findUnansweredRequest } from '../services/summaries/summaryRequests';
 import { useAccount, useIsOnline } from './useAppStores';
 import { useErrorText } from './useErrorText';
 import { useNow } from './useNow';
-
-/** The error that a request would meet, known without sending any text. */
-function getRefusalCode(isOnline, quota) {
-  if (!isOnline) {
-    return 'offline';
-  }
-  return quota?.remainingCount === 0 ? 'quota_exceeded' : null;
-}
 
 /**
  * Generates summaries in one journal. `onGenerated(summary)` runs only if the
@@ -25,14 +18,25 @@ function getRefusalCode(isOnline, quota) {
 export function useSummaryGeneration(journalId, { onGenerated } = {}) {
   const { t } = useTranslation('summaries');
   const navigation = useNavigation();
-  const { summarizer } = useServices();
+  const { summarizer, summaryRequests } = useServices();
   const { showToast } = useOverlay();
   const getErrorText = useErrorText('summaries');
   const pendingRuns = useStore(summarizer.store, state => state.pendingRuns);
+  const requests = useStore(summaryRequests.store, state => state.requests);
   const account = useAccount();
   const now = useNow();
   const quota = account && getSummaryQuota(account, now);
-  const refusalCode = getRefusalCode(useIsOnline(), quota);
+  const isOnline = useIsOnline();
+
+  /** The error that a request would meet, known without sending any text. */
+  function getRefusalCode(period) {
+    if (!isOnline) {
+      return 'offline';
+    }
+    const key = getPeriodKey(journalId, period);
+    const isResend = Boolean(findUnansweredRequest(requests, key, now));
+    return quota?.remainingCount === 0 && !isResend ? 'quota_exceeded' : null;
+  }
 
   const openPaywall = () =>
     navigation.navigate('Paywall', { reason: 'summaryQuota' });
@@ -58,13 +62,13 @@ export function useSummaryGeneration(journalId, { onGenerated } = {}) {
 
   return {
     quota,
-    refusalCode,
+    getRefusalCode,
     openPaywall,
     isGenerating: period => getPeriodKey(journalId, period) in pendingRuns,
     /** Takes `{period, sourceType?}`. */
-    generateSummary: request =>
-      refusalCode
-        ? reportError({ code: refusalCode })
-        : mutation.mutate(request),
+    generateSummary(request) {
+      const code = getRefusalCode(request.period);
+      return code ? reportError({ code }) : mutation.mutate(request);
+    },
   };
 }

@@ -38,6 +38,7 @@ import { createStats } from './stats/stats';
 import { createSummaries } from './summaries/summaries';
 import { createSummarizer } from './summaries/summarizer';
 import { createSummaryPlanner } from './summaries/summaryPlanner';
+import { createSummaryRequests } from './summaries/summaryRequests';
 import { createSummarySources } from './summaries/summarySources';
 import { createLiveUpdates } from './sync/liveUpdates';
 import { createSync } from './sync/sync';
@@ -91,6 +92,7 @@ export function createServices({ database: databaseAdapter, ...adapters }) {
   services.summarySources = createSummarySources(services);
   services.summaries = createSummaries(services);
   services.summaryPlanner = createSummaryPlanner(services);
+  services.summaryRequests = createSummaryRequests(services);
   services.summarizer = createSummarizer(services);
 
   services.searchBlocks = createSearchBlocks(services);
@@ -130,6 +132,7 @@ export function createServices({ database: databaseAdapter, ...adapters }) {
       services.linkJoining,
       services.sync,
       services.liveUpdates,
+      services.summaryRequests,
       services.summarizer,
       services.search,
       services.stats,

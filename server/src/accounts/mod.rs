@@ -18,8 +18,8 @@ use crate::{
     devices::build_erased_device,
     email::{Mailer, Notice, find_recipient},
     entities::{
-        account, account_email, daily_usage, device, link_session, quota_reservation, sync_blob,
-        transcription_receipt,
+        account, account_email, charge_receipt, daily_usage, device, link_session,
+        quota_reservation, sync_blob,
     },
     error::{ApiError, ApiResult},
     events::{Audience, EventType, publish_event},
@@ -169,9 +169,9 @@ pub(crate) async fn erase_account(
         account_id,
     )
     .await?;
-    delete_account_rows::<transcription_receipt::Entity>(
+    delete_account_rows::<charge_receipt::Entity>(
         transaction,
-        transcription_receipt::Column::AccountId,
+        charge_receipt::Column::AccountId,
         account_id,
     )
     .await?;

@@ -3,6 +3,7 @@
 mod m0001_accounts;
 mod m0002_quotas;
 mod m0003_sync;
+mod m0004_charge_receipts;
 
 use sea_orm_migration::prelude::*;
 
@@ -14,6 +15,7 @@ impl MigratorTrait for Migrator {
             Box::new(m0001_accounts::Migration),
             Box::new(m0002_quotas::Migration),
             Box::new(m0003_sync::Migration),
+            Box::new(m0004_charge_receipts::Migration),
         ]
     }
 }

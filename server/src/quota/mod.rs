@@ -10,7 +10,7 @@ use uuid::Uuid;
 pub use day::QuotaDay;
 pub(crate) use reservation::{Charge, Reservation, has_receipt};
 
-use crate::entities::{daily_usage, quota_reservation, transcription_receipt};
+use crate::entities::{charge_receipt, daily_usage, quota_reservation};
 
 /// Only the current day's usage is read; the margin covers every time zone.
 const USAGE_RETENTION: TimeDelta = TimeDelta::days(7);
@@ -40,8 +40,8 @@ pub(crate) async fn delete_expired_records(
         .filter(quota_reservation::Column::ExpiresAt.lte(now))
         .exec(database)
         .await?;
-    let receipts = transcription_receipt::Entity::delete_many()
-        .filter(transcription_receipt::Column::ExpiresAt.lte(now))
+    let receipts = charge_receipt::Entity::delete_many()
+        .filter(charge_receipt::Column::ExpiresAt.lte(now))
         .exec(database)
         .await?;
     let usage = daily_usage::Entity::delete_many()

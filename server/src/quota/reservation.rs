@@ -21,8 +21,8 @@ use crate::{
     accounts::lock_account,
     database::upsert_model,
     entities::{
+        charge_receipt,
         quota_reservation::{self, Resource},
-        transcription_receipt,
     },
     error::{ApiError, ApiResult},
     state::AppState,
@@ -36,10 +36,7 @@ const CONTENTION_POLL_INTERVAL: Duration = Duration::from_millis(250);
 const RECEIPT_LIFETIME: TimeDelta = TimeDelta::hours(24);
 
 pub enum Charge {
-    Transcription {
-        audio_digest: Vec<u8>,
-        recording_sec: i32,
-    },
+    Transcription { recording_sec: i32 },
     Summary,
 }
 
@@ -47,24 +44,26 @@ pub enum Charge {
 pub struct Reservation {
     state: AppState,
     row: quota_reservation::Model,
+    request_digest: Vec<u8>,
     runtime: Handle,
 }
 
-/// Whether the account was charged for this audio in the last 24 hours.
+/// Whether the account was charged for this request in the last 24 hours.
 pub async fn has_receipt(
     database: &impl ConnectionTrait,
     account_id: Uuid,
-    audio_digest: &[u8],
+    request_digest: &[u8],
     now: DateTime<Utc>,
 ) -> Result<bool, DbErr> {
-    let receipt = transcription_receipt::Entity::find_by_id((account_id, audio_digest.to_vec()))
+    let receipt = charge_receipt::Entity::find_by_id((account_id, request_digest.to_vec()))
         .one(database)
         .await?;
     Ok(receipt.is_some_and(|receipt| now < receipt.expires_at))
 }
 
 impl Reservation {
-    /// Reserves one unit of `resource`. Audio that has a receipt is admitted even over the limit.
+    /// Reserves one unit of `resource`. A request that has a receipt is admitted even over the
+    /// limit.
     ///
     /// While the remaining quota is held by requests that may yet fail, this waits for their
     /// outcome: after `quota_exceeded` the app does not try again until the next day.
@@ -72,12 +71,12 @@ impl Reservation {
         state: &AppState,
         account_id: Uuid,
         resource: Resource,
-        audio_digest: Option<&[u8]>,
+        request_digest: &[u8],
     ) -> ApiResult<Self> {
         let deadline = Instant::now() + CONTENTION_TIMEOUT;
         loop {
             if let Some(reservation) =
-                Self::try_acquire(state, account_id, resource, audio_digest).await?
+                Self::try_acquire(state, account_id, resource, request_digest).await?
             {
                 return Ok(reservation);
             }
@@ -94,7 +93,7 @@ impl Reservation {
         state: &AppState,
         account_id: Uuid,
         resource: Resource,
-        audio_digest: Option<&[u8]>,
+        request_digest: &[u8],
     ) -> ApiResult<Option<Self>> {
         let transaction = state.database.begin().await?;
         let account = lock_account(&transaction, account_id).await?;
@@ -106,10 +105,7 @@ impl Reservation {
             Resource::Transcription => (limits.transcriptions_per_day, usage.transcriptions),
             Resource::Summary => (Some(limits.summaries_per_day), usage.summaries),
         };
-        let is_resend = match audio_digest {
-            Some(digest) => has_receipt(&transaction, account_id, digest, now).await?,
-            None => false,
-        };
+        let is_resend = has_receipt(&transaction, account_id, request_digest, now).await?;
 
         if let Some(limit) = limit
             && !is_resend
@@ -144,6 +140,7 @@ impl Reservation {
         Ok(Some(Self {
             state: state.clone(),
             row,
+            request_digest: request_digest.to_vec(),
             runtime: Handle::current(),
         }))
     }
@@ -167,7 +164,7 @@ impl Reservation {
         }
     }
 
-    /// Converts the reservation into usage on the day on which it was made.
+    /// Converts the reservation into usage on the day on which it was made. A resend is free.
     pub async fn commit_charge(self, charge: Charge) -> ApiResult<()> {
         let quota_reservation::Model {
             account_id,
@@ -182,26 +179,23 @@ impl Reservation {
             .exec(&transaction)
             .await?;
 
-        let mut usage = get_usage(&transaction, account_id, date).await?;
-        match charge {
-            Charge::Summary => usage.summaries += 1,
-            Charge::Transcription {
-                audio_digest,
-                recording_sec,
-            } => {
-                if !has_receipt(&transaction, account_id, &audio_digest, now).await? {
+        if !has_receipt(&transaction, account_id, &self.request_digest, now).await? {
+            let mut usage = get_usage(&transaction, account_id, date).await?;
+            match charge {
+                Charge::Summary => usage.summaries += 1,
+                Charge::Transcription { recording_sec } => {
                     usage.transcriptions += 1;
                     usage.recording_sec += recording_sec;
-                    let receipt = transcription_receipt::Model {
-                        account_id,
-                        audio_digest,
-                        expires_at: now + RECEIPT_LIFETIME,
-                    };
-                    upsert_model(&transaction, receipt.into_active_model()).await?;
                 }
             }
+            let receipt = charge_receipt::Model {
+                account_id,
+                request_digest: self.request_digest.clone(),
+                expires_at: now + RECEIPT_LIFETIME,
+            };
+            upsert_model(&transaction, usage.into_active_model()).await?;
+            upsert_model(&transaction, receipt.into_active_model()).await?;
         }
-        upsert_model(&transaction, usage.into_active_model()).await?;
         Ok(transaction.commit().await?)
     }
 }

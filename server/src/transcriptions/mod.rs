@@ -108,13 +108,8 @@ async fn create_transcription(
     let is_resend = has_receipt(&state.database, account.id, &audio_digest, state.now()).await?;
     let plan = if is_resend { Plan::Pro } else { account.plan };
 
-    let reservation = Reservation::acquire(
-        &state,
-        account.id,
-        Resource::Transcription,
-        Some(&audio_digest),
-    )
-    .await?;
+    let reservation =
+        Reservation::acquire(&state, account.id, Resource::Transcription, &audio_digest).await?;
     let work = async {
         let audio = decode_upload(&state, audio_file, plan).await?;
         transcribe_audio(engine, audio, language.as_deref()).await
@@ -122,10 +117,7 @@ async fn create_transcription(
     let transcription = reservation.hold_during(work).await?;
     let recording_sec = transcription.duration_sec;
     reservation
-        .commit_charge(Charge::Transcription {
-            audio_digest,
-            recording_sec,
-        })
+        .commit_charge(Charge::Transcription { recording_sec })
         .await?;
     Ok(Json(transcription))
 }

@@ -179,7 +179,7 @@ async fn cleanup_keeps_current_usage_and_deletes_old_records() {
     app.run_cleanup().await;
 
     assert_eq!(phone.get_usage().await["transcriptions"], 1);
-    for table in ["daily_usage", "transcription_receipts"] {
+    for table in ["daily_usage", "charge_receipts"] {
         assert_eq!(app.database.count_rows(table).await, 1, "table={table}");
     }
 }

@@ -1,5 +1,6 @@
 use futures_util::future::join_all;
-use serde_json::json;
+use serde_json::{Value, json};
+use uuid::Uuid;
 
 use crate::support::*;
 
@@ -67,6 +68,37 @@ async fn an_engine_failure_uses_no_quota() {
     app.engine.set_mode(EngineMode::Answer);
 
     phone.summarize_text(TEXT).await.expect_success();
+}
+
+fn build_request(request_id: Uuid, text: &str) -> Value {
+    json!({"level": "daily", "texts": [text], "requestId": request_id})
+}
+
+#[tokio::test]
+async fn a_resent_request_is_neither_charged_nor_refused() {
+    let app = TestApp::start().await;
+    let phone = app.sign_in().await;
+    let request = build_request(Uuid::new_v4(), TEXT);
+    phone.post("/summaries", &request).await.expect_success();
+
+    phone.post("/summaries", &request).await.expect_success();
+
+    assert_eq!(phone.get_usage().await["summaries"], 1);
+}
+
+#[tokio::test]
+async fn a_request_id_does_not_pay_for_other_texts() {
+    let app = TestApp::start().await;
+    let phone = app.sign_in().await;
+    let request_id = Uuid::new_v4();
+    let request = build_request(request_id, TEXT);
+    phone.post("/summaries", &request).await.expect_success();
+
+    let reply = phone
+        .post("/summaries", &build_request(request_id, "Another day."))
+        .await;
+
+    reply.expect_error(402, "quota_exceeded");
 }
 
 #[tokio::test]

@@ -15,8 +15,9 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
     onGenerated: ({ id }) =>
       navigation.replace('SummaryDetail', { summaryId: id }),
   });
-  const { quota, refusalCode } = generation;
+  const { quota } = generation;
   const { period } = plan;
+  const refusalCode = generation.getRefusalCode(period);
   if (!quota) {
     return null;
   }
@@ -38,11 +39,12 @@ export function GenerateFooter({ journalId, plan, sourceType, isPlanLoading }) {
         : { isDisabled: true };
       return { status: t('errors.quota_exceeded'), button };
     }
+    const { remainingCount, limit } = quota;
+    const isResend = remainingCount === 0 && refusalCode === null;
     return {
-      status: t('form.quota', {
-        remaining: quota.remainingCount,
-        count: quota.limit,
-      }),
+      status: isResend
+        ? t('form.resend')
+        : t('form.quota', { remaining: remainingCount, count: limit }),
       button: { isDisabled: isPlanLoading || refusalCode === 'offline' },
       // The full notice may be scrolled out of view.
       notice: listPlanNotices(t, plan, sourceType)[0],

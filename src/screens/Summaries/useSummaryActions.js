@@ -26,7 +26,7 @@ export function useSummaryActions(summary, journal) {
   async function regenerateSummary() {
     // A refused request replaces nothing, so it needs no question.
     const shouldProceed =
-      generation.refusalCode !== null ||
+      generation.getRefusalCode(summary.period) !== null ||
       (await confirmAction({
         icon: RefreshCw,
         title: t('regeneration.title'),

@@ -26,6 +26,7 @@ export function createSummarizer({
   keyring,
   recordStore,
   summaryPlanner,
+  summaryRequests,
   summarySources,
 }) {
   /** `pendingRuns` maps the key of each period in progress to its promise. */
@@ -82,12 +83,25 @@ export function createSummarizer({
         `level=${period.level} startDate=${period.startDate} has no sources`,
       );
     }
+    const key = getPeriodKey(journalId, period);
+    const requestId = await summaryRequests.openRequest(key);
     try {
-      const { level } = period;
-      const reply = await api.summaries.createSummary({ level, texts, signal });
-      return await database.runTransaction(transaction =>
+      const reply = await api.summaries.createSummary({
+        level: period.level,
+        texts,
+        requestId,
+        signal,
+      });
+      const summary = await database.runTransaction(transaction =>
         saveSummary(transaction, request, { ...sourceFields, ...reply }),
       );
+      await summaryRequests.closeRequest(key);
+      return summary;
+    } catch (error) {
+      if (error.code === 'quota_exceeded') {
+        await summaryRequests.closeRequest(key);
+      }
+      throw error;
     } finally {
       account.requestRefresh();
     }

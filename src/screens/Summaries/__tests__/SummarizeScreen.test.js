@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../../../dev/api.fake';
+import { scriptSummaryReplies } from '../../../../dev/testing/journalDriver';
 import { pressButton } from '../../../../dev/testing/renderApp';
 import { renderDrivenJournal } from '../../../../dev/testing/renderDrivenJournal';
 import { createTestClock } from '../../../../dev/testing/testClock';
@@ -121,6 +122,25 @@ test('leads to the Paywall when the quota is used', async () => {
   expect(
     await screen.findByText(/Free includes one summary a day/),
   ).toBeOnTheScreen();
+});
+
+test('asks again for a summary that used the quota and never arrived', async () => {
+  await renderSummarize({
+    plan: 'free',
+    prepare: async journal => {
+      await writeTuesday(journal);
+      const { api } = journal.phone;
+      api.setHandler('POST /summaries', () => ({ status: 502 }));
+      await journal.summarize('daily', '2027-01-05').catch(() => {});
+      api.usage.summaries = 1;
+      scriptSummaryReplies(journal.phone);
+    },
+  });
+  await screen.findByText(/Your last summary didn’t arrive/);
+
+  await pressButton('Generate');
+
+  expect(await screen.findByText('About: A walk')).toBeOnTheScreen();
 });
 
 test('offers no upgrade when the highest plan’s quota is used', async () => {

@@ -52,6 +52,7 @@ describe('sources', () => {
     expect(listRequests()[0].body).toEqual({
       level: 'daily',
       texts: ['Morning', 'Noon'],
+      requestId: expect.any(String),
     });
   });
 
@@ -259,6 +260,14 @@ describe('storing', () => {
       code: 'engine_unavailable',
     });
     expect(await listDailySummaries()).toMatchObject([{ body, version: 1 }]);
+  });
+
+  test('sends a new request id once a summary has arrived', async () => {
+    await journal.summarize('daily', '2027-01-05');
+    await journal.summarize('daily', '2027-01-05');
+
+    const [first, second] = listRequests();
+    expect(second.body.requestId).not.toBe(first.body.requestId);
   });
 
   test('does not write over an unreadable summary', async () => {

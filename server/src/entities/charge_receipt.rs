@@ -1,13 +1,13 @@
 use sea_orm::entity::prelude::*;
 
-/// Records that a recording was charged, so that resending it after a lost reply is free.
+/// Records that a request was charged, so that resending it after a lost reply is free.
 #[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
-#[sea_orm(table_name = "transcription_receipts")]
+#[sea_orm(table_name = "charge_receipts")]
 pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]
     pub account_id: Uuid,
     #[sea_orm(primary_key, auto_increment = false)]
-    pub audio_digest: Vec<u8>,
+    pub request_digest: Vec<u8>,
     pub expires_at: DateTimeUtc,
 }
 
