@@ -16,6 +16,7 @@ export function Screen({
   hasHeader = true,
   isScrollable = true,
   canBounce = true,
+  onDraggingChange,
   contentStyle,
   footerStyle,
 }) {
@@ -39,6 +40,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           alwaysBounceVertical={canBounce}
+          onScrollBeginDrag={() => onDraggingChange?.(true)}
+          onScrollEndDrag={() => onDraggingChange?.(false)}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, contentInset, contentStyle]}

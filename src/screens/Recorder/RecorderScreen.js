@@ -15,6 +15,7 @@ import {
   RecorderFailure,
 } from '../../components/recorder/RecorderFailure';
 import { RecordingProgress } from '../../components/recorder/RecordingProgress';
+import { useServices } from '../../context/ServicesContext';
 import { useJournal } from '../../hooks/useJournals';
 import { useRecorder } from './useRecorder';
 
@@ -23,6 +24,7 @@ const CAPTURE_STATUSES = ['recording', 'paused', 'interrupted'];
 export function RecorderScreen({ navigation, route }) {
   const { t } = useTranslation('recorder');
   const { journalId } = route.params;
+  const { recording } = useServices();
   const journal = useJournal(journalId);
   const { status, errorCode, restart, confirmDiscard } = useRecorder(journalId);
   const isCapturing = CAPTURE_STATUSES.includes(status);
@@ -32,6 +34,7 @@ export function RecorderScreen({ navigation, route }) {
   return (
     <Screen
       canBounce={false}
+      onDraggingChange={recording.setProgressSuspended}
       footerVariant="plain"
       footer={
         !hasFailed && (

@@ -43,6 +43,7 @@ export function createRecording({
   let capture = null;
   let allLevels = [];
   let checkpointMs = 0;
+  let isProgressSuspended = false;
 
   /** Runs `step` after the steps before it, and shows its failure in the store. */
   function runStep(step) {
@@ -55,9 +56,20 @@ export function createRecording({
   // A phone call raises no event: the progress reports just stop.
   function watchForInterruption() {
     interruptionTimer.schedule(
-      () => store.setState({ status: 'interrupted' }),
+      () =>
+        isProgressSuspended
+          ? watchForInterruption()
+          : store.setState({ status: 'interrupted' }),
       INTERRUPTION_TIMEOUT_MS,
     );
+  }
+
+  /** While `isSuspended`, missing progress reports are not an interruption. */
+  function setProgressSuspended(isSuspended) {
+    isProgressSuspended = isSuspended;
+    if (interruptionTimer.isPending()) {
+      watchForInterruption();
+    }
   }
 
   async function saveCheckpoint(durationMs) {
@@ -104,6 +116,7 @@ export function createRecording({
     capture = memo;
     allLevels = [];
     checkpointMs = 0;
+    isProgressSuspended = false;
     keepAwake.activate();
     store.setState({ status: 'recording' });
     watchForInterruption();
@@ -208,5 +221,6 @@ export function createRecording({
     stop: () => stop('user'),
     discard,
     reset,
+    setProgressSuspended,
   };
 }

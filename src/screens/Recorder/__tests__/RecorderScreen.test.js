@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
 
 async function renderHome() {
@@ -15,6 +15,13 @@ async function startRecording(durationMs) {
   await screen.findByText('Recording');
   await act(() => app.adapters.recorder.captureAudio(durationMs));
   return app;
+}
+
+function fireScrollEvent(eventName) {
+  const [scrollView] = screen.container.queryAll(
+    node => node.props.alwaysBounceVertical === false,
+  );
+  return fireEvent(scrollView, eventName);
 }
 
 test('records from Journals in one tap and shows the captured time', async () => {
@@ -43,6 +50,25 @@ test('stops capturing while paused', async () => {
 test('shows an interruption when progress reports stop', async () => {
   const { phone } = await startRecording(20_000);
 
+  await act(() => phone.clock.advance(5000));
+
+  expect(await screen.findByText('Interrupted')).toBeOnTheScreen();
+});
+
+test('shows no interruption while a drag holds back progress reports', async () => {
+  const { phone } = await startRecording(20_000);
+
+  await fireScrollEvent('scrollBeginDrag');
+  await act(() => phone.clock.advance(5000));
+
+  expect(screen.getByText('Recording')).toBeOnTheScreen();
+});
+
+test('shows an interruption that outlasts a drag', async () => {
+  const { phone } = await startRecording(20_000);
+
+  await fireScrollEvent('scrollBeginDrag');
+  await fireScrollEvent('scrollEndDrag');
   await act(() => phone.clock.advance(5000));
 
   expect(await screen.findByText('Interrupted')).toBeOnTheScreen();
