@@ -28,9 +28,14 @@ async function runWithClient(databaseUrl, operation) {
   }
 }
 
+/** Resolves to the rows of `sql`. */
+async function runQuery(databaseUrl, sql) {
+  return (await runWithClient(databaseUrl, client => client.query(sql))).rows;
+}
+
 /** Runs `sql` on the maintenance database, which every PostgreSQL has. */
 function runMaintenanceQuery(sql) {
-  return runWithClient(getSiblingUrl('postgres'), client => client.query(sql));
+  return runQuery(getSiblingUrl('postgres'), sql);
 }
 
 function formatValue(value) {
@@ -73,4 +78,5 @@ module.exports = {
   dumpDatabaseText,
   getDatabaseUrl,
   runMaintenanceQuery,
+  runQuery,
 };

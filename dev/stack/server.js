@@ -5,6 +5,7 @@ const { runProcess, startProcess } = require('./childProcess');
 const { ROOT_DIRECTORY } = require('./paths');
 
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+const ULIMIT_BLOCK_BYTES = 512;
 
 /**
  * Builds the server's dev entry and resolves to the path of the binary.
@@ -32,6 +33,13 @@ async function buildServer({ isRelease = false } = {}) {
   );
 }
 
+/** A write past `maxFileBytes` then fails, as it does on a full disk. */
+function limitFileSize(binaryPath, maxFileBytes) {
+  const script = 'trap "" XFSZ; ulimit -f "$1"; exec "$2"';
+  const blockCount = `${maxFileBytes / ULIMIT_BLOCK_BYTES}`;
+  return ['/bin/sh', ['-c', script, 'sh', blockCount, binaryPath]];
+}
+
 /**
  * Starts the dev server with an empty audio directory. The server creates the
  * database of `databaseUrl` if it is missing. `port` 0 selects a free port.
@@ -41,13 +49,17 @@ async function startServer({
   databaseUrl,
   host = '127.0.0.1',
   port = 0,
+  maxFileBytes,
   environment,
   onOutput,
 }) {
   const audioDirectory = await fs.mkdtemp(
     path.join(os.tmpdir(), 'hushleaf-audio-'),
   );
-  const child = startProcess(binaryPath, [], {
+  const [command, args] = maxFileBytes
+    ? limitFileSize(binaryPath, maxFileBytes)
+    : [binaryPath, []];
+  const child = startProcess(command, args, {
     environment: {
       DATABASE_URL: databaseUrl,
       BIND_ADDRESS: `${host}:${port}`,

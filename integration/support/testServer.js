@@ -4,9 +4,16 @@ import { buildServer, startServer } from '../../dev/stack/server';
 import { createSignedInPhone } from '../../dev/testing/phone';
 import { createTestClock } from '../../dev/testing/testClock';
 
-/** The server's dev entry on a database of its own. Call `stop` when done. */
-export async function startTestServer({ environment, isRelease } = {}) {
-  const database = await createTestDatabase();
+/**
+ * The server's dev entry on a database of its own, or on `database`. Call
+ * `stop` when done: it drops the database.
+ */
+export async function startTestServer({
+  environment,
+  isRelease,
+  database,
+} = {}) {
+  database ??= await createTestDatabase();
   const options = {
     binaryPath: await buildServer({ isRelease }),
     databaseUrl: database.url,
@@ -15,8 +22,8 @@ export async function startTestServer({ environment, isRelease } = {}) {
   const instances = [];
 
   /** Starts a further instance on the same database. */
-  async function startInstance(port) {
-    const instance = await startServer({ ...options, port });
+  async function startInstance(overrides) {
+    const instance = await startServer({ ...options, ...overrides });
     instances.push(instance);
     return instance;
   }
@@ -56,7 +63,7 @@ export async function startTestServer({ environment, isRelease } = {}) {
 
     /** Starts the main instance again on its port, after `instance.kill()`. */
     async restart() {
-      server.instance = await startInstance(server.instance.port);
+      server.instance = await startInstance({ port: server.instance.port });
     },
 
     async stop() {
