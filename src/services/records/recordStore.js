@@ -4,11 +4,13 @@ import { createPreviewCipher } from './previews';
 import { isTombstone, parseRecord } from './recordSchemas';
 import { getRowHistory, mergeWriterVersions } from './writerVersions';
 
-const UPSERT_SQL = `
+const ROW_PLACEHOLDERS = '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)';
+
+const getUpsertSql = rowCount => `
   INSERT INTO records (id, record_type, key_id, version, updated_at, is_deleted,
     journal_id, local_date, created_at, level, has_text, nonce, preview, ciphertext,
     writer_versions)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+  VALUES ${Array(rowCount).fill(ROW_PLACEHOLDERS).join()}
   ON CONFLICT (id) DO UPDATE SET
     key_id = excluded.key_id, version = excluded.version,
     updated_at = excluded.updated_at, is_deleted = excluded.is_deleted,
@@ -95,10 +97,9 @@ export function createRecordStore({
     return record;
   }
 
-  /** Stores `envelope` unchanged. `record` is its decrypted content. */
-  async function storeEnvelope(transaction, envelope, record) {
+  function toRowValues({ envelope, record }) {
     const hasBody = record.recordType !== 'journal' && !isTombstone(record);
-    await transaction.query(UPSERT_SQL, [
+    return [
       record.id,
       record.recordType,
       envelope.keyId,
@@ -114,7 +115,20 @@ export function createRecordStore({
       hasBody ? previewCipher.encryptPreview(record, envelope) : null,
       envelope.ciphertext,
       JSON.stringify(record.writerVersions),
-    ]);
+    ];
+  }
+
+  /**
+   * Stores each `envelope` unchanged, in one statement. `record` is its
+   * decrypted content.
+   *
+   * @param {{envelope: Envelope, record: object}[]} items
+   */
+  async function storeEnvelopes(transaction, items) {
+    await transaction.query(
+      getUpsertSql(items.length),
+      items.flatMap(toRowValues),
+    );
     transaction.markChanged();
   }
 
@@ -123,7 +137,7 @@ export function createRecordStore({
     const record = parseRecord(fields);
     const { keyId, key } = keyring.getActiveKey();
     const envelope = { keyId, ...recordCipher.encryptRecord(key, record) };
-    await storeEnvelope(transaction, envelope, record);
+    await storeEnvelopes(transaction, [{ envelope, record }]);
     return record;
   }
 
@@ -177,7 +191,7 @@ export function createRecordStore({
     decryptPreview,
     isReadable,
     getRecord,
-    storeEnvelope,
+    storeEnvelopes,
     storeRecord,
     saveRecord,
     removeRow,

@@ -4,7 +4,10 @@ import { isTombstone } from '../records/recordSchemas';
 import { getRecordRow } from '../records/recordStore';
 import { getRowHistory, isDescendant } from '../records/writerVersions';
 import { isSameChange, resolveConflict } from './conflictRules';
-import { isRestored } from './syncTable';
+import { isRestored, listAbsentIds } from './syncTable';
+
+/** Bounds the previews that are encrypted between two chances to yield. */
+const INSERT_BATCH_SIZE = 25;
 
 /** True if the deleting device cannot have known what this phone would lose. */
 async function isProtectedFromDeletion(transaction, id) {
@@ -32,7 +35,7 @@ export function createRecordMerger({ recordStore, entryWriter }) {
   }
 
   async function acceptBlob(transaction, { envelope, record }) {
-    await recordStore.storeEnvelope(transaction, envelope, record);
+    await recordStore.storeEnvelopes(transaction, [{ envelope, record }]);
     await removeMemoIfDeleted(transaction, record);
     return { state: 'synced', version: record.version };
   }
@@ -77,6 +80,28 @@ export function createRecordMerger({ recordStore, entryWriter }) {
     return { state: 'pending' };
   }
 
+  /**
+   * Stores the live records that this phone lacks, and resolves to their blobs.
+   * They are most of a first sync, and each statement is a call to another thread.
+   */
+  async function insertNewBlobs(transaction, blobs, timeSlice) {
+    const absentIds = await listAbsentIds(
+      transaction,
+      blobs.map(blob => blob.id),
+    );
+    const newBlobs = blobs.filter(
+      ({ id, record }) => record && !isTombstone(record) && absentIds.has(id),
+    );
+    for (let index = 0; index < newBlobs.length; index += INSERT_BATCH_SIZE) {
+      await recordStore.storeEnvelopes(
+        transaction,
+        newBlobs.slice(index, index + INSERT_BATCH_SIZE),
+      );
+      await timeSlice.yieldIfExpired();
+    }
+    return new Set(newBlobs);
+  }
+
   return {
     /**
      * @param {import('./blobCodec').ReceivedBlob[]} blobs
@@ -84,9 +109,12 @@ export function createRecordMerger({ recordStore, entryWriter }) {
      */
     async mergeBlobs(transaction, blobs) {
       const timeSlice = createTimeSlice();
+      const newBlobs = await insertNewBlobs(transaction, blobs, timeSlice);
       const outcomes = [];
       for (const blob of blobs) {
-        const { state, version } = await mergeBlob(transaction, blob);
+        const { state, version } = newBlobs.has(blob)
+          ? { state: 'synced', version: blob.version }
+          : await mergeBlob(transaction, blob);
         outcomes.push({ id: blob.id, sequence: blob.sequence, state, version });
         await timeSlice.yieldIfExpired();
       }

@@ -109,6 +109,15 @@ export function listRows(executor, ids) {
   );
 }
 
+/** Resolves to the set of those `ids` that `records` lacks. */
+export async function listAbsentIds(executor, ids) {
+  const rows = await executor.query(
+    'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT id FROM records)',
+    [JSON.stringify(ids)],
+  );
+  return new Set(rows.map(row => row.value));
+}
+
 /** Resolves to `{id, byteCount}` items in upload order. */
 export function listPendingSizes(executor, limit) {
   return executor.query(
