@@ -36,8 +36,8 @@ export function createCalendar({ database, entries }) {
          SELECT date(day, '-1 day') FROM streak
          WHERE ${hasEntry("date(day, '-1 day')")}
        )
-       SELECT count(*) AS day_count FROM streak WHERE ${hasEntry('day')}`,
-      [today],
+       SELECT count(*) - 1 + ${hasEntry('?')} AS day_count FROM streak`,
+      [today, today],
     );
     return row.day_count;
   }

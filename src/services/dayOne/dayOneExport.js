@@ -7,8 +7,12 @@ import { createTask } from '../transfer/task';
 import { toDayOneEntry } from './dayOneEntry';
 
 const DAY_ONE_VERSION = '1.0';
-/** The fastest level, because compression runs on the JavaScript thread. */
-const DEFLATE_OPTIONS = { level: 1 };
+/**
+ * The fastest level, because compression runs on the JavaScript thread. fflate
+ * compresses the first 96 KiB in one step unless it has a dictionary, and then
+ * every 8 KiB. An empty dictionary adds nothing for a reader to need.
+ */
+const DEFLATE_OPTIONS = { level: 1, dictionary: new Uint8Array(0) };
 
 /** Numbers names that are equal on a file system that ignores case. */
 function createFileNamer() {

@@ -2,6 +2,9 @@ import { AppError } from '../../utils/AppError';
 import { createTimeSlice } from '../../utils/createTimeSlice';
 import { containsAllTerms, parseTerms } from './matching';
 
+/** Each report copies the matches, so reporting every block would be quadratic. */
+const REPORT_GROWTH_FACTOR = 1.1;
+
 function throwIfAborted(signal) {
   if (signal?.aborted) {
     throw new AppError('cancelled', 'The search was cancelled');
@@ -53,11 +56,12 @@ export function createSearch({ searchBlocks, appState }) {
 
   /**
    * Resolves to `{terms, matches}`, newest first. `onProgress` receives the
-   * same shape whenever more matches are found.
+   * same shape as the matches grow.
    */
   async function findMatches({ query, journalId, signal, onProgress }) {
     const terms = parseTerms(query);
-    let matches = [];
+    const matches = [];
+    let reportedCount = 0;
     if (terms.length === 0) {
       return { terms, matches };
     }
@@ -67,9 +71,10 @@ export function createSearch({ searchBlocks, appState }) {
           (!journalId || document.journalId === journalId) &&
           containsAllTerms(document.foldedBody, terms),
       );
-      if (newMatches.length > 0) {
-        matches = matches.concat(newMatches);
-        onProgress?.({ terms, matches });
+      matches.push(...newMatches);
+      if (matches.length > reportedCount * REPORT_GROWTH_FACTOR) {
+        reportedCount = matches.length;
+        onProgress?.({ terms, matches: [...matches] });
       }
     });
     return { terms, matches };
