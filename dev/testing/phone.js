@@ -5,6 +5,7 @@ import { JOURNAL_COLORS } from '../../src/constants/journalStyles';
 import { createServices } from '../../src/services/createServices';
 import { createFakeApi } from '../api.fake';
 import { createAppProcess } from './appProcess';
+import { createNodeDatabase } from './nodeStorage';
 import { createTestAdapters } from './testAdapters';
 import { createTestClock } from './testClock';
 
@@ -28,12 +29,13 @@ export function createPhone({
   serverUrl,
   plan,
   clock = createTestClock(),
+  createDatabase = createNodeDatabase,
   adapters: overrides,
 } = {}) {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'hushleaf-phone-'));
   const api = serverUrl ? null : createFakeApi({ clock, plan });
   const adapters = {
-    ...createTestAdapters({ directory, clock }),
+    ...createTestAdapters({ directory, clock, createDatabase }),
     serverUrl: serverUrl ?? 'https://server.invalid',
     transport: serverUrl
       ? { httpAdapter: 'http', createWebSocket: url => new WebSocket(url) }

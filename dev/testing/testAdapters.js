@@ -3,11 +3,7 @@ import fs from 'node:fs';
 import { createCrypto } from '../../src/native/crypto';
 import { createServerBilling } from '../../src/services/billing/serverBilling';
 import { createEmitter } from '../../src/utils/createEmitter';
-import {
-  createMemoryStorage,
-  createNodeDatabase,
-  createNodeFiles,
-} from './nodeStorage';
+import { createMemoryStorage, createNodeFiles } from './nodeStorage';
 import { createTestPlayer, createTestRecorder } from './testAudio';
 
 export const nodeCryptoAdapter = createCrypto({
@@ -64,7 +60,7 @@ function createNotifications() {
 }
 
 /** Node stand-ins for every adapter but the server's address and transport. */
-export function createTestAdapters({ directory, clock }) {
+export function createTestAdapters({ directory, clock, createDatabase }) {
   const files = createNodeFiles(directory);
   fs.mkdirSync(files.dataDirectory);
   const adapters = {
@@ -76,7 +72,7 @@ export function createTestAdapters({ directory, clock }) {
     crypto: nodeCryptoAdapter,
     keychain: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),
-    database: createNodeDatabase(`${files.dataDirectory}/hushleaf.db`),
+    database: createDatabase(`${files.dataDirectory}/hushleaf.db`),
     recorder: createTestRecorder(clock),
     player: createTestPlayer(),
     permissions: {
