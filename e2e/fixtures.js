@@ -49,6 +49,7 @@ const server = {
   dumpDatabaseText: () => dumpDatabaseText(getVariable('E2E_DATABASE_URL')),
   listAudioFiles: () => fs.readdir(getVariable('E2E_AUDIO_DIRECTORY')),
   readLog: () => fs.readFile(getVariable('E2E_SERVER_LOG'), 'utf8'),
+  readLastMail: () => fs.readFile(getVariable('E2E_LAST_MAIL'), 'utf8'),
 };
 
 const test = baseTest.extend({

@@ -1,35 +1,18 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { findMailedCode, startMailServer } from '../dev/testing/mailServer';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { startTestServer } from './support/testServer';
 
 const messages = [];
-let smtpServer, server, phone, emailApi, address;
+let mailServer, server, phone, emailApi, address;
 
 beforeAll(async () => {
-  smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    async onData(stream, { envelope }, finishMessage) {
-      const [{ address: recipient }] = envelope.rcptTo;
-      messages.push({ recipient, source: await text(stream) });
-      finishMessage();
-    },
-  });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  server = await startTestServer({
-    environment: {
-      SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-      MAIL_FROM: 'Hushleaf <notices@example.org>',
-    },
-  });
+  mailServer = await startMailServer(message => messages.push(message));
+  server = await startTestServer({ environment: mailServer.environment });
 });
 
 afterAll(async () => {
   await server.stop();
-  await new Promise(resolve => smtpServer.close(resolve));
+  await mailServer.stop();
 });
 
 beforeEach(async () => {
@@ -43,9 +26,7 @@ const listMessages = () =>
 
 async function confirmAddress() {
   await emailApi.requestCode({ address, language: 'en' });
-  const { source } = listMessages()[0];
-  const [code] = source.slice(source.indexOf('\r\n\r\n')).match(/\b\d{6}\b/);
-  return emailApi.confirmCode(code);
+  return emailApi.confirmCode(findMailedCode(listMessages()[0].source));
 }
 
 test('confirms an address with the mailed code', async () => {

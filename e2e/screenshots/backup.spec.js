@@ -104,7 +104,7 @@ captureInVariants('import', ALL_VARIANTS, async context => {
   await pickFile(context, BACKUP_PATH);
   await capture('import-error', t('transfer:errors.import_is_backup'));
   await pickFile(context, DAY_ONE_PATH);
-  await capture('import-review', t('transfer:import.ready'));
+  await capture('import-review', t('transfer:import.newJournal'));
   await phone.tapButton(t('transfer:import.confirm'));
   await capture('import-done', t('transfer:import.doneMessage'));
   await phone.tapButton(t('common:done'));

@@ -148,3 +148,45 @@ captureInVariants('other states', VARIANTS, async ({ phone, capture }) => {
   await phone.tapButton('Delete account');
   await capture('delete', 'Delete your account?');
 });
+
+captureInVariants('paywall reasons', VARIANTS, async ({ phone, capture }) => {
+  async function captureReason(name, text) {
+    await capture(`paywall-${name}`, text);
+    await phone.relaunch();
+  }
+  await phone.signIn();
+  const journal = await phone.createJournal();
+  await phone.controls.writeEntries(journal.id, [{ body: 'A walk.' }]);
+
+  await phone.tapButton('Settings');
+  await getSwitch(phone, /^Sync/).click();
+  await captureReason('sync', 'Sync between iPhones comes with Pro');
+
+  await phone.tapButton('Settings');
+  await phone.tapButton(/^Export PDF/);
+  await captureReason('pdf', 'PDF export comes with Pro');
+
+  await phone.controls.setUsage({ summaries: 1 });
+  await phone.tapButton(/^Work/);
+  await phone.tapButton('Summarize');
+  await phone.tapButton('Get more summaries');
+  await captureReason('summaries', 'one summary a day');
+
+  for (const [code, text] of [
+    ['quota_exceeded', 'transcriptions a day.'],
+    ['recording_too_long', 'recordings of up to'],
+  ]) {
+    await stubRoute(phone, '**/transcriptions', () =>
+      createErrorReply(402, code),
+    );
+    await phone.tapButton(/^Work/);
+    await phone.tapButton('Record');
+    await phone.getText(/^0:0[1-9]$/).waitFor();
+    await phone.tapButton('Stop and save');
+    await phone.getButton('Upgrade').first().click();
+    await capture(`paywall-${code}`, text);
+    const [memo] = await phone.services.database.query('SELECT * FROM memos');
+    await phone.services.entries.deleteEntry(memo.entry_id);
+    await phone.relaunch();
+  }
+});

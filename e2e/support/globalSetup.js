@@ -10,6 +10,7 @@ const { createTestDatabase } = require('../../dev/stack/database');
 const { startHttpServer } = require('../../dev/stack/http');
 const { exportPreview } = require('../../dev/stack/metro');
 const { buildServer, startServer } = require('../../dev/stack/server');
+const { startMailServer } = require('../../dev/testing/mailServer');
 const { MICROPHONE_PATH, RUN_DIRECTORY } = require('./createConfig');
 
 function servePreview({ exportDirectory, serverUrl }) {
@@ -31,6 +32,11 @@ async function startStack(cleanups) {
   cleanups.push(database.drop);
   const engine = await startSpeechEngine();
   cleanups.push(engine.stop);
+  const mailPath = path.join(RUN_DIRECTORY, 'last-message.eml');
+  const mailServer = await startMailServer(({ source }) =>
+    fs.writeFile(mailPath, source),
+  );
+  cleanups.push(mailServer.stop);
 
   const logPath = path.join(RUN_DIRECTORY, 'server.log');
   const logStream = (await fs.open(logPath, 'w')).createWriteStream();
@@ -38,7 +44,7 @@ async function startStack(cleanups) {
   const server = await startServer({
     binaryPath,
     databaseUrl: database.url,
-    environment: { SPEECH_ENGINE_URL: engine.url },
+    environment: { SPEECH_ENGINE_URL: engine.url, ...mailServer.environment },
     onOutput: text => logStream.write(text),
   });
   cleanups.push(server.stop);
@@ -53,6 +59,7 @@ async function startStack(cleanups) {
     E2E_DATABASE_URL: database.url,
     E2E_AUDIO_DIRECTORY: server.audioDirectory,
     E2E_SERVER_LOG: logPath,
+    E2E_LAST_MAIL: mailPath,
   });
 }
 

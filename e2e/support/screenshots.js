@@ -40,16 +40,17 @@ function createTranslator(language = 'en') {
 
 /**
  * Returns `captureInVariants(title, variants, runSteps)`, which declares a test
- * per variant. `capture(name, text)` waits for `text`, then writes
- * screenshots/`area`/<variant>/`name`.png.
+ * per variant. `capture(name, target)` waits for `target`, a text or a locator,
+ * then writes screenshots/`area`/<variant>/`name`.png.
  */
 function createVariantCapturer(area) {
   return function captureInVariants(title, variants, runSteps) {
     for (const [variant, options] of Object.entries(variants)) {
       test(`${title} (${variant})`, async ({ openPhone }) => {
         const phone = await openPhone(options);
-        async function capture(name, text) {
-          await expect(phone.getText(text).first()).toBeVisible();
+        async function capture(name, target) {
+          const locator = target.waitFor ? target : phone.getText(target);
+          await expect(locator.first()).toBeVisible();
           await phone.captureScreen(`${area}/${variant}/${name}`);
         }
         await runSteps({
