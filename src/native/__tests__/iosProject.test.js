@@ -13,6 +13,7 @@ const USAGE_KEYS = [
   'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 
 const resolvePath = name => path.resolve(__dirname, '../../../ios', name);
