@@ -13,6 +13,7 @@ mod events;
 mod faults;
 mod http;
 mod link;
+mod migrations;
 mod privacy;
 mod quota;
 mod stats;

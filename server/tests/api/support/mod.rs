@@ -19,6 +19,7 @@ pub use app::TestApp;
 pub use audio::{create_silence, create_speech, start_partial_upload};
 pub use client::{Client, Reply};
 pub use cluster::PostgresCluster;
+pub use database::TestDatabase;
 pub use engine::{ENGINE_TEXT, EngineMode};
 pub use phone::{Phone, create_blob, create_credentials, create_link_answer, edit_blob};
 pub use process::ServerProcess;
