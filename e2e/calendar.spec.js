@@ -72,3 +72,16 @@ test('"On this day" opens last year’s entry', async ({ openPhone }) => {
     ENTRIES['2024-10-31'],
   );
 });
+
+test('keeps each day a full touch target at 320 points', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ width: 320 });
+  await prepareJournal(phone, { '2025-10-28': 'A walk.' });
+  await phone.tapButton(/^Work/);
+
+  await phone.tapButton('Calendar');
+
+  const box = await phone.getButton(/^Tuesday, October 28/).boundingBox();
+  expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(44);
+});

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useAdapters } from '../../context/ServicesContext';
 import { usePeriodText } from '../../hooks/usePeriodText';
 import {
@@ -17,6 +17,8 @@ import {
 import { Card, Divider, IconButton, Text } from '../common';
 
 const MIN_DATE = parseLocalDate('1970-01-01');
+/** Below this, seven touch targets fit only if the card takes the screen's margins. */
+const MIN_INSET_WIDTH = 360;
 
 /**
  * Frames the days of `period`, which holds `date`, with the controls that step
@@ -27,6 +29,7 @@ export function PeriodCard({ period, date, maxDate, onChangeDate, children }) {
   const { colors, colorScheme } = useTheme();
   const { t, i18n } = useTranslation('calendar');
   const { DatePickerView } = useAdapters();
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WIDTH;
   const getPeriodText = usePeriodText();
   // A week across two months is too long with its years, and the picker shows one.
   const isWithinMonth =
@@ -34,7 +37,7 @@ export function PeriodCard({ period, date, maxDate, onChangeDate, children }) {
   const nextDate = getNextPeriod(period).startDate;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.fullWidth]}>
       <View style={styles.stepper}>
         <IconButton
           icon={ChevronLeft}
@@ -80,6 +83,11 @@ export function PeriodCard({ period, date, maxDate, onChangeDate, children }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   card: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  fullWidth: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderRadius: 0,
+  },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
