@@ -31,19 +31,24 @@ export function EmptyState({
   const color = tintColor ?? colors[GRAPHIC_COLORS[tone]];
   return (
     <View style={styles.container}>
-      <View
-        aria-hidden
-        style={[styles.outerRing, { backgroundColor: applyAlpha(color, 0.08) }]}
-      >
+      {Glyph && (
         <View
+          aria-hidden
           style={[
-            styles.innerRing,
-            { backgroundColor: applyAlpha(color, 0.14) },
+            styles.outerRing,
+            { backgroundColor: applyAlpha(color, 0.08) },
           ]}
         >
-          <Glyph color={color} size={40} />
+          <View
+            style={[
+              styles.innerRing,
+              { backgroundColor: applyAlpha(color, 0.14) },
+            ]}
+          >
+            <Glyph color={color} size={40} />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>

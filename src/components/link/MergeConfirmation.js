@@ -4,6 +4,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { createStyleHook } from '../../theme';
 import { EmptyState, IconSquare, ListGroup, ListRow } from '../common';
 
@@ -13,12 +14,17 @@ const CONSEQUENCE_ICONS = {
   hasOtherDevices: Smartphone,
 };
 
+/** On a shorter screen the icon would push a consequence out of view. */
+const MIN_HEIGHT_FOR_ICON = 700;
+
 /** Lists what joining the other account means for this one. */
 export function MergeConfirmation({ merge }) {
   const styles = useStyles();
   const { t } = useTranslation('link');
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   return (
-    <EmptyState icon={Merge} title={t('merge.title')}>
+    <EmptyState icon={hasRoomForIcon ? Merge : null} title={t('merge.title')}>
       <ListGroup style={styles.list}>
         <ListRow
           leading={<IconSquare icon={ShieldAlert} tone="warning" />}

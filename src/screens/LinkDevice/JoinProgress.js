@@ -1,47 +1,14 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
-import {
-  Card,
-  EmptyState,
-  LoadingState,
-  OfflineBanner,
-} from '../../components/common';
+import { LoadingState } from '../../components/common';
 import { LinkFailure } from '../../components/link/LinkFailure';
 import { LinkedState } from '../../components/link/LinkedState';
 import { MergeConfirmation } from '../../components/link/MergeConfirmation';
-import {
-  TransferProgress,
-  isLongTransfer,
-} from '../../components/sync/TransferProgress';
 import { useServices } from '../../context/ServicesContext';
 import { useActionMutation } from '../../hooks/useActionMutation';
-import { createStyleHook, useTheme } from '../../theme';
-
-function WaitingState({ progress, ...props }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { t } = useTranslation('link');
-  return (
-    <>
-      <OfflineBanner message={t('join.offline')} />
-      <EmptyState {...props}>
-        {isLongTransfer(progress) ? (
-          <Card style={styles.progress}>
-            <TransferProgress
-              progress={progress}
-              label={t('join.encrypting')}
-            />
-          </Card>
-        ) : (
-          <ActivityIndicator color={colors.accent} style={styles.spinner} />
-        )}
-      </EmptyState>
-    </>
-  );
-}
+import { WaitingState } from './WaitingState';
 
 /** Everything that follows a scanned code. */
 export function JoinProgress() {
@@ -59,7 +26,6 @@ export function JoinProgress() {
           icon={Smartphone}
           title={t('join.waitingTitle')}
           message={t('join.waitingMessage')}
-          progress={null}
           action={{
             variant: 'secondary',
             label: t('common:cancel'),
@@ -86,8 +52,3 @@ export function JoinProgress() {
       return <LoadingState message={t('join.preparing')} />;
   }
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  spinner: { marginTop: spacing.sm },
-  progress: { width: '100%', maxWidth: 300, marginTop: spacing.sm },
-}));

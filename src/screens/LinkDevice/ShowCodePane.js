@@ -1,3 +1,4 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { useIsOnline } from '../../hooks/useAppStores';
 import { useIsSyncIncluded, useSyncPaywall } from '../../hooks/useSync';
 import { logError } from '../../utils/logError';
 import { NeedsConnection } from './NeedsConnection';
+import { WaitingState } from './WaitingState';
 
 /** Shows a code while the pane is mounted, and withdraws it afterwards. */
 function useInvitation(canShowCode) {
@@ -82,13 +84,14 @@ export function ShowCodePane() {
   if (status === 'failed') {
     return <LinkFailure side="show" errorCode={errorCode} onRetry={showCode} />;
   }
-  return (
-    <LoadingState
-      message={
-        status === 'keySent'
-          ? t('show.finishing', { name: deviceName })
-          : t('show.creating')
-      }
-    />
-  );
+  if (status === 'keySent') {
+    return (
+      <WaitingState
+        icon={Smartphone}
+        title={t('join.waitingTitle')}
+        message={t('show.finishing', { name: deviceName })}
+      />
+    );
+  }
+  return <LoadingState message={t('show.creating')} />;
 }
