@@ -29,7 +29,7 @@ const DAY_FIRST_PATTERNS = {
   rangeEnd: 'd MMM',
   rangeStartWithYear: 'd',
   rangeEndWithYear: 'd MMM y',
-  time12: 'h:mm a',
+  time12: 'h:mm\u00a0a',
   time24: 'HH:mm',
 };
 

@@ -37,7 +37,7 @@ test.each([
 test('writes a time at the given UTC offset', () => {
   expect(
     getFormatter('en').formatTime(Date.parse('2027-01-08T20:00Z'), 330),
-  ).toBe('1:30 AM');
+  ).toBe('1:30\u00a0AM');
 });
 
 test('follows the 24-hour clock setting', () => {

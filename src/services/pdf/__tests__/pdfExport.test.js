@@ -82,7 +82,7 @@ test('dates an entry by the place where it was written', async () => {
     utcOffsetMinutes: 720,
   });
 
-  expect(await exportHtml()).toMatch(/Tuesday, May 27, 2025.*8:00 AM/);
+  expect(await exportHtml()).toMatch(/Tuesday, May 27, 2025.*8:00\sAM/);
 });
 
 test('keeps markup in a name or an entry as text', async () => {
