@@ -48,6 +48,12 @@ captureInVariants('pages', ALL_VARIANTS, async ({ phone, capture, t }) => {
     const key = `settings:${page}`;
     await capturePage(page, `${key}.title`, `${key}.footnote`);
   }
+  await phone
+    .getButton(new RegExp(`^${t('settings:language.title')}`))
+    .first()
+    .click();
+  await capture('language', 'Français');
+  await phone.tapButton(t('common:back'));
   await capturePage('reminder', 'reminder:title', 'reminder:footnote');
   await capturePage('email', 'email:title', 'email:headline');
   await capturePage(

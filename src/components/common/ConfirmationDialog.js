@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 import { Button } from './Button';
 import { IconSquare } from './IconSquare';
 import { ModalPanel } from './ModalPanel';
@@ -20,6 +20,7 @@ export function ConfirmationDialog({
 }) {
   const styles = useStyles();
   const { t } = useTranslation('common');
+  const { isLargeText } = useTheme();
   const tone = isDestructive ? 'danger' : 'accent';
   return (
     <Overlay position="center" onDismiss={() => onClose(false)}>
@@ -43,7 +44,9 @@ export function ConfirmationDialog({
           </View>
         }
       >
-        <IconSquare icon={icon ?? TONE_ICONS[tone]} tone={tone} size={52} />
+        {!isLargeText && (
+          <IconSquare icon={icon ?? TONE_ICONS[tone]} tone={tone} size={52} />
+        )}
         <Text
           role="heading"
           variant="heading"

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme';
-import { Icon } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
 import { Text } from './Text';
 
 export function Footnote({ icon, isCentered = false, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.footnote, isCentered && styles.centered]}>
-      {icon && <Icon icon={icon} color="textSecondary" size={16} />}
+      {icon && <CaptionIcon icon={icon} color="textSecondary" />}
       <Text
         variant="caption"
         color="textSecondary"
@@ -21,7 +21,12 @@ export function Footnote({ icon, isCentered = false, children }) {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  footnote: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.xs },
-  centered: { alignItems: 'center', justifyContent: 'center' },
+  footnote: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+  },
+  centered: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 }));

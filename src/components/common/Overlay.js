@@ -12,8 +12,15 @@ import {
 import { FullWindowOverlay } from 'react-native-screens';
 import { ANIMATION_DURATION_MS, useTheme } from '../../theme';
 
+/** Keeps a toast off the navigation bar's buttons. */
+const NAVIGATION_BAR_HEIGHT = 44;
+
 const LAYOUTS = {
-  top: { justifyContent: 'flex-start', offset: -16 },
+  top: {
+    justifyContent: 'flex-start',
+    offset: -16,
+    topMargin: NAVIGATION_BAR_HEIGHT,
+  },
   center: { justifyContent: 'center', offset: 12 },
   bottom: { justifyContent: 'flex-end', offset: 48 },
 };
@@ -27,7 +34,7 @@ export function Overlay({ position, onDismiss, children }) {
   const { colors, spacing } = useTheme();
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const { justifyContent, offset } = LAYOUTS[position];
+  const { justifyContent, offset, topMargin = 0 } = LAYOUTS[position];
   const progress = useSharedValue(0);
 
   // withTiming jumps to the end when Reduce Motion is on.
@@ -44,7 +51,7 @@ export function Overlay({ position, onDismiss, children }) {
     height,
     justifyContent,
     paddingHorizontal: spacing.md,
-    paddingTop: insets.top + spacing.sm,
+    paddingTop: insets.top + topMargin + spacing.sm,
     paddingBottom: Math.max(insets.bottom, spacing.md),
   };
 

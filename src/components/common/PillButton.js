@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, createStyleHook } from '../../theme';
-import { Icon } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,7 +30,7 @@ export function PillButton({
     <Container style={[styles.target, style]} {...buttonProps}>
       <View style={[styles.pill, isSelected && styles.selected]}>
         {leading}
-        {icon && <Icon icon={icon} color={color} size={16} />}
+        {icon && <CaptionIcon icon={icon} color={color} />}
         <Text
           variant={variant}
           color={color}
@@ -39,7 +39,7 @@ export function PillButton({
         >
           {label}
         </Text>
-        {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}
+        {trailingIcon && <CaptionIcon icon={trailingIcon} color={color} />}
       </View>
     </Container>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { TONES, createStyleHook, useTheme } from '../../theme';
-import { Icon } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
 import { Text } from './Text';
 
 export function StatusChip({ label, icon, tone = 'accent', style }) {
@@ -9,7 +9,7 @@ export function StatusChip({ label, icon, tone = 'accent', style }) {
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon icon={icon} color={foreground} size={14} />}
+      {icon && <CaptionIcon icon={icon} color={foreground} size={14} />}
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </Text>
@@ -17,12 +17,12 @@ export function StatusChip({ label, icon, tone = 'accent', style }) {
   );
 }
 
-const useStyles = createStyleHook(({ radii, spacing }) => ({
+const useStyles = createStyleHook(({ radii, spacing, iconScale }) => ({
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.xs * iconScale,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radii.card,

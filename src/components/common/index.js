@@ -1,5 +1,6 @@
 export { Banner } from './Banner';
 export { Button } from './Button';
+export { CaptionIcon } from './CaptionIcon';
 export { Card } from './Card';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';

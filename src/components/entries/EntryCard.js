@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createStyleHook } from '../../theme';
-import { Card, Icon, Text, Touchable } from '../common';
+import { Card, CaptionIcon, Text, Touchable } from '../common';
 import { EntryStatusChip } from './EntryStatusChip';
 import { MemoCaption } from './MemoNotice';
 import { MemoPlayer } from './MemoPlayer';
@@ -23,7 +23,7 @@ export function EntryCard({ entry, ...buttonProps }) {
       <Touchable style={styles.button} {...buttonProps}>
         <View style={styles.metaRow}>
           <View style={styles.meta}>
-            <Icon
+            <CaptionIcon
               icon={entry.kind === 'voice' ? Mic : PenLine}
               color="textSecondary"
               size={15}

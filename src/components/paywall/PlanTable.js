@@ -50,7 +50,7 @@ export function PlanTable({
           ))}
         </View>
         <View pointerEvents="none">
-          <View style={styles.row}>
+          <View style={[styles.row, styles.headerRow]}>
             {PLANS.map(plan => (
               <View key={plan} accessible style={styles.cell}>
                 <Text variant="cell" color={getColor(plan)}>
@@ -136,6 +136,7 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
     justifyContent: 'flex-end',
     paddingVertical: spacing.xs,
   },
+  headerRow: { alignItems: 'flex-start', paddingTop: spacing.sm },
   limitRow: { borderTopWidth: 1, borderTopColor: colors.border },
   label: { flex: 1 },
   cell: { width: COLUMN_WIDTH, alignItems: 'center' },

@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   remove: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
   stackedButton: { alignItems: 'flex-end', paddingBottom: 8 },

@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner, Icon, IconButton, Text } from '../../components/common';
+import { Banner, CaptionIcon, IconButton, Text } from '../../components/common';
 import { MAX_ENTRY_LENGTH } from '../../constants/limits';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE, createStyleHook } from '../../theme';
@@ -45,7 +45,7 @@ export function EntryFooter({ draft, onMove, onDelete }) {
         />
       )}
       <View style={styles.row}>
-        <Icon
+        <CaptionIcon
           icon={isFailed ? CircleAlert : Lock}
           color="textSecondary"
           size={15}

@@ -121,6 +121,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   count: { flex: 1 },
 }));

@@ -10,7 +10,7 @@ import {
   TextField,
 } from '../../components/common';
 import { useSearchPreload } from '../../hooks/useSearch';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 import { JournalFilter } from './JournalFilter';
 import { SearchResults } from './SearchResults';
 
@@ -18,6 +18,7 @@ const MAX_QUERY_LENGTH = 200;
 
 export function SearchScreen() {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const { t } = useTranslation('search');
   const [text, setText] = useState('');
   const [journalId, setJournalId] = useState(null);
@@ -32,7 +33,7 @@ export function SearchScreen() {
         <TextField
           label={t('placeholder')}
           isLabelHidden
-          placeholder={t('placeholder')}
+          placeholder={t(isLargeText ? 'title' : 'placeholder')}
           icon={Search}
           value={text}
           onChangeText={setText}
