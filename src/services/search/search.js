@@ -4,6 +4,8 @@ import { containsAllTerms, parseTerms } from './matching';
 
 /** Each report copies the matches, so reporting every block would be quadratic. */
 const REPORT_GROWTH_FACTOR = 1.1;
+/** Short, because loading a block and collecting its garbage add to it. */
+const SLICE_MS = 8;
 
 function throwIfAborted(signal) {
   if (signal?.aborted) {
@@ -34,7 +36,7 @@ export function createSearch({ searchBlocks, appState }) {
 
   /** Calls `onDocuments` for every block, newest first. */
   async function scanBlocks(signal, onDocuments) {
-    const timeSlice = createTimeSlice();
+    const timeSlice = createTimeSlice(SLICE_MS);
     for (const { month, revision } of await searchBlocks.listMonths()) {
       let index = 0;
       let cursor = null;
