@@ -1,4 +1,5 @@
-const DEFAULT_SLICE_MS = 20;
+/** Leaves room, within a block of 50 ms, for one more step and a garbage collection. */
+const DEFAULT_SLICE_MS = 10;
 
 /**
  * Keeps bulk work from blocking the interface. It measures processor work, so

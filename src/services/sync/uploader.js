@@ -12,8 +12,6 @@ import {
 const MAX_BATCH_COUNT = 500;
 const MAX_BATCH_BYTES = 4 * 1024 * 1024;
 const MAX_BLOB_BYTES = 256 * 1024;
-/** Short, because parsing a batch's rows or its reply adds to it. */
-const SLICE_MS = 10;
 
 async function listBatchRows(transaction) {
   const ids = [];
@@ -126,7 +124,7 @@ export function createUploader({
       const totalCount = await countPendingRecords(database);
       let completedCount = 0;
       let nonces = null;
-      const timeSlice = createTimeSlice(SLICE_MS);
+      const timeSlice = createTimeSlice();
       while (completedCount < totalCount) {
         await timeSlice.yieldIfExpired();
         onProgress({ direction: 'upload', completedCount, totalCount });
