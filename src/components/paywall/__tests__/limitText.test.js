@@ -8,7 +8,7 @@ test.each([
     'en',
     'free',
     'recordingLength',
-    'Free transcribes recordings of up to 2 min.',
+    'Free transcribes recordings of up to 2\u00a0min.',
   ],
   ['en', 'pro', 'summaryQuota', 'Pro includes 20 summaries a day.'],
   ['en', 'comfort', 'sync', 'Sync between iPhones comes with Pro.'],
